@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { scheduleOnRN } from 'react-native-worklets';
+import { fitContainer, Gallery, type VerticalPullOptions } from 'react-native-zoom-toolkit';
+
+import type { PhotoViewerProps } from '../photos';
+
+const MAX_SCALE = 4;
+const PAGE_GAP = 16;
+const DISMISS_DISTANCE = 120;
+
+export function NativePhotoViewer({
+  photos,
+  initialIndex,
+  renderPhoto,
+  onIndexChange,
+  onDismiss,
+}: PhotoViewerProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+
+  function handleVerticalPull({ translateY, released }: VerticalPullOptions) {
+    'worklet';
+    if (released && Math.abs(translateY) > DISMISS_DISTANCE) {
+      scheduleOnRN(onDismiss);
+    }
+  }
+
+  return (
+    <Gallery
+      data={photos}
+      initialIndex={initialIndex}
+      maxScale={MAX_SCALE}
+      gap={PAGE_GAP}
+      renderItem={(photo) => (
+        <View style={fitContainer(photo.width / photo.height, { width, height })}>
+          {renderPhoto(photo)}
+        </View>
+      )}
+      onIndexChange={onIndexChange}
+      onVerticalPull={handleVerticalPull}
+    />
+  );
+}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import { fitContainer, Gallery, type VerticalPullOptions } from 'react-native-zoom-toolkit';
 
@@ -25,19 +26,22 @@ export function NativePhotoViewer({
     }
   }
 
+  // On Android, a modal is outside the app's gesture root and needs its own.
   return (
-    <Gallery
-      data={photos}
-      initialIndex={initialIndex}
-      maxScale={MAX_SCALE}
-      gap={PAGE_GAP}
-      renderItem={(photo) => (
-        <View style={fitContainer(photo.width / photo.height, { width, height })}>
-          {renderPhoto(photo)}
-        </View>
-      )}
-      onIndexChange={onIndexChange}
-      onVerticalPull={handleVerticalPull}
-    />
+    <GestureHandlerRootView>
+      <Gallery
+        data={photos}
+        initialIndex={initialIndex}
+        maxScale={MAX_SCALE}
+        gap={PAGE_GAP}
+        renderItem={(photo) => (
+          <View style={fitContainer(photo.width / photo.height, { width, height })}>
+            {renderPhoto(photo)}
+          </View>
+        )}
+        onIndexChange={onIndexChange}
+        onVerticalPull={handleVerticalPull}
+      />
+    </GestureHandlerRootView>
   );
 }

@@ -1,0 +1,63 @@
+"""Assembles the FastAPI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
+
+from smultron.core.database import get_engine
+from smultron.core.errors import ErrorResponse, register_error_handlers
+from smultron.core.health import router as health_router
+from smultron.core.logging import RequestLogMiddleware, configure_logging
+from smultron.core.settings import get_settings
+
+MAX_BODY_BYTES = 64 * 1024
+GZIP_LEVEL = 5
+
+ROUTERS = [
+    health_router,
+]
+
+
+@asynccontextmanager
+async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await get_engine().dispose()
+
+
+def create_api() -> FastAPI:
+    """Return the routes alone. This reads no settings, so the OpenAPI export needs none."""
+    app = FastAPI(
+        title="Smultron API",
+        version=version("smultron"),
+        lifespan=manage_lifespan,
+        openapi_url=None,
+        max_body_size=MAX_BODY_BYTES,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app() -> FastAPI:
+    settings = get_settings()
+    configure_logging()
+
+    app = create_api()
+    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    if settings.cors_origins:
+        app.add_middleware(
+            CORSMiddleware,
+            allow_origins=settings.cors_origins,
+            allow_methods=["*"],
+            allow_headers=["*"],
+            expose_headers=["Retry-After", "ETag"],
+        )
+    app.add_middleware(RequestLogMiddleware)
+    return app

@@ -1,0 +1,185 @@
+"""Shared fixtures. Each run creates a database of its own on the server at DATABASE_URL."""
+
+import os
+import uuid
+
+import httpx
+import psycopg
+import pytest
+from psycopg import sql
+from sqlalchemy import make_url
+
+from smultron.accounts.models import User
+from smultron.app import create_app
+from smultron.auth.passwords import hash_password
+from smultron.auth.sessions import start_session
+from smultron.core.database import get_engine, open_session
+from smultron.core.migrations import upgrade_database
+from smultron.core.settings import Settings, get_settings
+from tests.support.settings import PASSWORD, PUBLIC_URL, TEST_ENVIRONMENT
+
+# Without DATABASE_URL, libpq's defaults and the PG* variables select the server.
+SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://localhost/postgres")
+DATABASE_NAME = f"smultron_pytest_{uuid.uuid4().hex[:12]}"
+
+
+def build_database_url(database_name):
+    url = make_url(SERVER_URL).set(drivername="postgresql", database=database_name)
+    return url.render_as_string(hide_password=False)
+
+
+@pytest.fixture(scope="session", autouse=True)
+def environment():
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setitem(Settings.model_config, "env_file", None)
+        for name in [name for name in os.environ if name.startswith("SMULTRON_")]:
+            monkeypatch.delenv(name)
+        for name, value in TEST_ENVIRONMENT.items():
+            monkeypatch.setenv(name, value)
+        monkeypatch.setenv("DATABASE_URL", build_database_url(DATABASE_NAME))
+        get_settings.cache_clear()
+        yield
+
+
+@pytest.fixture
+def override_settings(monkeypatch):
+    """Return a function that replaces settings for one test."""
+
+    def override(**values):
+        for name, value in values.items():
+            monkeypatch.setattr(get_settings(), name, value)
+
+    return override
+
+
+@pytest.fixture(scope="session")
+async def migrated_database(environment):
+    """Create and migrate the database, and return its URL."""
+    name = sql.Identifier(DATABASE_NAME)
+    with psycopg.connect(build_database_url("postgres"), autocommit=True) as connection:
+        connection.execute(sql.SQL("CREATE DATABASE {}").format(name))
+        try:
+            upgrade_database()
+            yield build_database_url(DATABASE_NAME)
+            await get_engine().dispose()
+        finally:
+            connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(name))
+
+
+@pytest.fixture(scope="session")
+def sql_connection(migrated_database):
+    """A synchronous psycopg connection in autocommit mode."""
+    with psycopg.connect(migrated_database, autocommit=True) as connection:
+        yield connection
+
+
+def list_tables(connection, *, has_rows):
+    rows = connection.execute("SELECT tablename FROM pg_tables WHERE schemaname = 'public'")
+    query = sql.SQL("SELECT EXISTS (SELECT FROM {})")
+    return [
+        name
+        for (name,) in rows.fetchall()
+        if connection.execute(query.format(sql.Identifier(name))).fetchone()[0] == has_rows
+    ]
+
+
+@pytest.fixture(scope="session")
+def initially_empty_tables(sql_connection):
+    return list_tables(sql_connection, has_rows=False)
+
+
+@pytest.fixture
+def database(migrated_database, sql_connection, initially_empty_tables):
+    """Return the database's URL. Afterwards, empty each table that no migration filled."""
+    yield migrated_database
+    tables = sql.SQL(", ").join(map(sql.Identifier, initially_empty_tables))
+    sql_connection.execute(sql.SQL("TRUNCATE {} CASCADE").format(tables))
+
+
+@pytest.fixture
+async def db_session(database):
+    """A session of the test's own. Commit it before a request that reads its rows."""
+    async with open_session() as session:
+        yield session
+
+
+@pytest.fixture(scope="session")
+def app(environment):
+    return create_app()
+
+
+@pytest.fixture
+def create_client(app, database):
+    """Return a function that builds an HTTP client, optionally with a session token."""
+
+    def create(session_token=None, client_host="127.0.0.1"):
+        return httpx.AsyncClient(
+            transport=httpx.ASGITransport(app, client=(client_host, 50000)),
+            base_url=PUBLIC_URL,
+            headers={"Authorization": f"Bearer {session_token}"} if session_token else {},
+        )
+
+    return create
+
+
+@pytest.fixture
+def anonymous_client(create_client):
+    return create_client()
+
+
+@pytest.fixture(scope="session")
+async def password_hash():
+    return await hash_password(PASSWORD)
+
+
+@pytest.fixture
+def create_user(database, password_hash):
+    """Return a function that commits a user whose password is PASSWORD."""
+
+    async def create(**values):
+        defaults = {
+            "email": f"{uuid.uuid4().hex[:8]}@example.com",
+            "display_name": "Test Traveller",
+            "password_hash": password_hash,
+        }
+        async with open_session() as session:
+            user = User(**(defaults | values))
+            session.add(user)
+            await session.commit()
+            return user
+
+    return create
+
+
+@pytest.fixture
+def issue_tokens(database):
+    """Return a function that starts a session for a user and returns its tokens."""
+
+    async def issue(user):
+        async with open_session() as session:
+            tokens = await start_session(session, user)
+            await session.commit()
+            return tokens
+
+    return issue
+
+
+@pytest.fixture
+def sign_in(create_client, issue_tokens):
+    """Return a function that builds a client with a new session of a user."""
+
+    async def create_signed_in_client(user):
+        return create_client((await issue_tokens(user)).session_token)
+
+    return create_signed_in_client
+
+
+@pytest.fixture
+async def user(create_user):
+    return await create_user(email="traveller@example.com")
+
+
+@pytest.fixture
+async def client(sign_in, user):
+    """A client that is signed in as `user`."""
+    return await sign_in(user)

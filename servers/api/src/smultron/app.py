@@ -8,17 +8,23 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
+from smultron.accounts.router import router as accounts_router
+from smultron.auth.router import router as auth_router
 from smultron.core.database import get_engine
 from smultron.core.errors import ErrorResponse, register_error_handlers
 from smultron.core.health import router as health_router
 from smultron.core.logging import RequestLogMiddleware, configure_logging
 from smultron.core.settings import get_settings
+from smultron.usage.router import router as usage_router
 
 MAX_BODY_BYTES = 64 * 1024
 GZIP_LEVEL = 5
 
 ROUTERS = [
     health_router,
+    auth_router,
+    accounts_router,
+    usage_router,
 ]
 
 

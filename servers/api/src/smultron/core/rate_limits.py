@@ -56,9 +56,9 @@ async def enforce_rate_limit(db_session: AsyncSession, limit: RateLimit, key: st
                 "expires_at": case((is_expired, window_end), else_=RateLimitCounter.expires_at),
             },
         )
-        .returning(RateLimitCounter.attempt_count, RateLimitCounter.expires_at - func.now())
+        .returning(RateLimitCounter.attempt_count, RateLimitCounter.expires_at, func.now())
     )
-    attempt_count, remaining_time = result.one()
+    attempt_count, expires_at, now = result.one()
     await db_session.commit()
 
     max_attempts = limit.max_attempts * get_settings().rate_limit_multiplier
@@ -68,7 +68,7 @@ async def enforce_rate_limit(db_session: AsyncSession, limit: RateLimit, key: st
             "rate_limited",
             "Too many attempts. Please wait a little and try again.",
             f"Rate limit {limit.name} allows {max_attempts} attempts per {limit.window}.",
-            {"Retry-After": str(math.ceil(remaining_time.total_seconds()))},
+            {"Retry-After": str(math.ceil((expires_at - now).total_seconds()))},
         )
 
 

@@ -7,6 +7,7 @@ from pydantic import AfterValidator, BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
 
 Language = Literal["nl", "en", "de", "sv", "da"]
+DEFAULT_LANGUAGE: Language = "en"
 
 UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
 

@@ -15,6 +15,11 @@ from smultron.core.errors import ErrorResponse, register_error_handlers
 from smultron.core.health import router as health_router
 from smultron.core.logging import RequestLogMiddleware, configure_logging
 from smultron.core.settings import get_settings
+from smultron.lists.router import router as lists_router
+from smultron.photos.router import router as photos_router
+from smultron.places.router import router as places_router
+from smultron.towns.router import router as towns_router
+from smultron.reviews.router import router as reviews_router
 from smultron.usage.router import router as usage_router
 
 MAX_BODY_BYTES = 64 * 1024
@@ -22,8 +27,13 @@ GZIP_LEVEL = 5
 
 ROUTERS = [
     health_router,
+    places_router,
+    photos_router,
+    towns_router,
     auth_router,
     accounts_router,
+    reviews_router,
+    lists_router,
     usage_router,
 ]
 

@@ -9,6 +9,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from smultron.accounts import models, schemas
 from smultron.auth.models import UserSession
 from smultron.core.schemas import ApiModel
+from smultron.lists.schemas import TripList
+from smultron.lists.service import fetch_lists
+from smultron.reviews.blocks import list_blocked_authors
+from smultron.reviews.moderation import list_submitted_reports
+from smultron.reviews.schemas import BlockedAuthor, Review, SubmittedReport
+from smultron.reviews.service import list_own_reviews
 
 
 class ExportedSession(ApiModel):
@@ -21,6 +27,10 @@ class AccountExport(ApiModel):
     account: schemas.User
     is_editor: bool
     sessions: list[ExportedSession]
+    lists: list[TripList]
+    reviews: list[Review]
+    review_reports: list[SubmittedReport]
+    blocked_authors: list[BlockedAuthor]
 
 
 async def build_account_export(db_session: AsyncSession, user: models.User) -> AccountExport:
@@ -32,4 +42,8 @@ async def build_account_export(db_session: AsyncSession, user: models.User) -> A
         account=schemas.User.model_validate(user),
         is_editor=user.is_editor,
         sessions=[ExportedSession.model_validate(session) for session in sessions],
+        lists=[TripList.model_validate(item) for item in await fetch_lists(db_session, user.id)],
+        reviews=await list_own_reviews(db_session, user.id),
+        review_reports=await list_submitted_reports(db_session, user.id),
+        blocked_authors=await list_blocked_authors(db_session, user.id),
     )

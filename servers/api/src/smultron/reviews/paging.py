@@ -1,0 +1,114 @@
+"""Reads a page of reviews in one query, whose cost does not depend on the number of reviews."""
+
+import uuid
+from datetime import UTC, datetime, timedelta
+from typing import Any
+
+from sqlalchemy import Select, bindparam, exists, false, func, select, true, tuple_, union_all
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from smultron.core.errors import ApiError
+from smultron.places.models import Place
+from smultron.reviews import schemas
+from smultron.reviews.models import MAX_RATING, MIN_RATING, AuthorBlock, RatingCount, Review
+from smultron.reviews.queries import SELECT_REVIEWS
+
+PAGE_SIZE = 20
+
+# The last review's `created_at` in epoch microseconds, and its id.
+CURSOR_PATTERN = r"^[0-9]{1,17}_[0-9a-f]{32}$"
+
+EPOCH = datetime.fromtimestamp(0, UTC)
+MICROSECOND = timedelta(microseconds=1)
+FIRST_PAGE_KEY = (datetime.max.replace(tzinfo=UTC), uuid.UUID(int=0))
+
+
+def _build_page_query() -> Select[*tuple[Any, ...]]:
+    """Return a query with one row per review, or one row without a review, per listed place."""
+    place_id = bindparam("place_id", type_=Place.id.type)
+    viewer_id = bindparam("viewer_id", type_=Review.user_id.type)
+    cursor_key = tuple_(
+        bindparam("cursor_created_at", type_=Review.created_at.type),
+        bindparam("cursor_id", type_=Review.id.type),
+    )
+    is_blocked = exists().where(
+        AuthorBlock.blocker_id == viewer_id, AuthorBlock.author_id == Review.user_id
+    )
+
+    visible_reviews = (
+        SELECT_REVIEWS.add_columns(false().label("is_own_review"))
+        .where(Review.place_id == place_id, ~Review.is_hidden, ~is_blocked)
+        .where(tuple_(Review.created_at, Review.id) < cursor_key)
+        .order_by(Review.created_at.desc(), Review.id.desc())
+        # The additional row shows whether another page follows.
+        .limit(PAGE_SIZE + 1)
+    )
+    own_review = SELECT_REVIEWS.add_columns(true()).where(
+        Review.place_id == place_id, Review.user_id == viewer_id
+    )
+    reviews = union_all(visible_reviews, own_review).subquery()
+    counts_by_rating = (
+        select(func.json_object_agg(RatingCount.rating, RatingCount.review_count))
+        .where(RatingCount.place_id == place_id)
+        .scalar_subquery()
+        .label("counts_by_rating")
+    )
+
+    return (
+        select(Place.average_rating, Place.review_count, counts_by_rating, reviews)
+        .outerjoin_from(Place, reviews, true())
+        .where(Place.id == place_id, ~Place.is_archived)
+        .order_by(reviews.c.created_at.desc(), reviews.c.id.desc())
+    )
+
+
+PAGE_QUERY = _build_page_query()
+
+
+async def get_review_page(
+    db_session: AsyncSession, *, place_id: str, viewer_id: uuid.UUID, cursor: str | None
+) -> schemas.ReviewPage:
+    cursor_created_at, cursor_id = _decode_cursor(cursor) if cursor else FIRST_PAGE_KEY
+    result = await db_session.execute(
+        PAGE_QUERY,
+        {
+            "place_id": place_id,
+            "viewer_id": viewer_id,
+            "cursor_created_at": cursor_created_at,
+            "cursor_id": cursor_id,
+        },
+    )
+    rows = result.all()
+    if not rows:
+        raise ApiError(
+            404,
+            "place_not_found",
+            "This place is no longer listed.",
+            f"No listed place has the id {place_id!r}.",
+        )
+
+    reviews = [schemas.Review.model_validate(row) for row in rows if row.is_own_review is False]
+    own_row = next((row for row in rows if row.is_own_review), None)
+    counts_by_rating = rows[0].counts_by_rating or {}
+
+    return schemas.ReviewPage(
+        reviews=reviews[:PAGE_SIZE],
+        own_review=schemas.Review.model_validate(own_row) if own_row else None,
+        summary=schemas.RatingSummary(
+            average_rating=rows[0].average_rating,
+            review_count=rows[0].review_count,
+            rating_counts=[
+                counts_by_rating.get(str(rating), 0) for rating in range(MIN_RATING, MAX_RATING + 1)
+            ],
+        ),
+        next_cursor=_encode_cursor(reviews[PAGE_SIZE - 1]) if len(reviews) > PAGE_SIZE else None,
+    )
+
+
+def _encode_cursor(review: schemas.Review) -> str:
+    return f"{(review.created_at - EPOCH) // MICROSECOND}_{review.id.hex}"
+
+
+def _decode_cursor(cursor: str) -> tuple[datetime, uuid.UUID]:
+    microseconds, review_id = cursor.split("_")
+    return EPOCH + int(microseconds) * MICROSECOND, uuid.UUID(review_id)

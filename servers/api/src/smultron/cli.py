@@ -10,10 +10,12 @@ import uvicorn
 from sqlalchemy.exc import OperationalError
 
 from smultron.app import create_api
+from smultron.catalogue.cli import app as catalogue_app
 from smultron.core.errors import ApiError
 from smultron.core.logging import configure_logging
 from smultron.core.migrations import upgrade_database
 from smultron.core.settings import SettingsError
+from smultron.towns.cli import app as towns_app
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 1024
 SHUTDOWN_TIMEOUT_SECONDS = 10
@@ -24,6 +26,8 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+app.add_typer(catalogue_app, name="catalogue")
+app.add_typer(towns_app, name="towns")
 
 
 @app.command("serve")

@@ -8,6 +8,7 @@ from pydantic import (
     AfterValidator,
     BeforeValidator,
     Field,
+    FilePath,
     HttpUrl,
     PostgresDsn,
     SecretStr,
@@ -56,6 +57,9 @@ class Settings(BaseSettings):
     cors_origins: CommaSeparated = []
     rate_limit_multiplier: int = Field(default=1, ge=1)
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+
+    photo_directory: Path
+    gazetteer_file: FilePath | None = None
 
     smtp_host: str
     smtp_port: int = Field(default=587, ge=1, le=65535)

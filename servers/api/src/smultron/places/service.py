@@ -1,0 +1,75 @@
+"""Reads the catalogue for the app."""
+
+import asyncio
+import gzip
+from collections.abc import Sequence
+from datetime import datetime
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import subqueryload
+
+from smultron.core.errors import ApiError
+from smultron.places.models import Place, PlacePhoto, PlaceTombstone
+from smultron.places.schemas import CatalogueChanges
+from smultron.places.serialization import serialize_place
+from smultron.places.versions import Version, VersionedCache, read_version
+
+SNAPSHOT_GZIP_LEVEL = 6
+
+# One extra query for any number of places; `selectinload` would issue one per 500.
+WITH_PHOTOS = subqueryload(Place.photo_links).joinedload(PlacePhoto.photo, innerjoin=True)
+
+_snapshot_cache = VersionedCache[bytes]()
+
+
+async def get_listed_place(db_session: AsyncSession, place_id: str) -> Place:
+    """Return the place, or raise a 404 ApiError if it is unknown or archived."""
+    place = await db_session.get(Place, place_id)
+    if place is None or place.is_archived:
+        raise ApiError(
+            404,
+            "place_not_found",
+            "This place is no longer listed.",
+            f"No listed place has the id {place_id!r}.",
+        )
+    return place
+
+
+async def get_gzipped_snapshot(db_session: AsyncSession, version: Version) -> bytes:
+    """Return the whole catalogue as gzipped JSON, encoded once per version and process."""
+
+    async def encode_snapshot() -> bytes:
+        changes = await read_changes(db_session, since=None)
+        return await asyncio.to_thread(
+            lambda: gzip.compress(changes.model_dump_json().encode(), SNAPSHOT_GZIP_LEVEL)
+        )
+
+    return await _snapshot_cache.get_or_load(version, encode_snapshot)
+
+
+async def read_changes(db_session: AsyncSession, since: datetime | None) -> CatalogueChanges:
+    """Commit `db_session`, then read the rows and their cursor from one database snapshot."""
+    await db_session.commit()
+    await db_session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    version = await read_version(db_session)
+    is_full_snapshot = version.requires_full_snapshot(since)
+
+    query = select(Place).options(WITH_PHOTOS).order_by(Place.id)
+    deleted_ids: Sequence[str] = []
+    if is_full_snapshot:
+        query = query.where(~Place.is_archived)
+    else:
+        query = query.where(Place.updated_at > since)
+        tombstones = select(PlaceTombstone.place_id).where(PlaceTombstone.deleted_at > since)
+        deleted_ids = (await db_session.scalars(tombstones)).all()
+    places = (await db_session.scalars(query)).all()
+
+    return CatalogueChanges(
+        places=await asyncio.to_thread(
+            lambda: [serialize_place(place) for place in places if not place.is_archived]
+        ),
+        removed_place_ids=[*deleted_ids, *(place.id for place in places if place.is_archived)],
+        synced_at=version.updated_at,
+        is_full_snapshot=is_full_snapshot,
+    )

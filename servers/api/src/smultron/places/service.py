@@ -27,13 +27,13 @@ async def get_listed_place(db_session: AsyncSession, place_id: str) -> Place:
     """Return the place, or raise a 404 ApiError if it is unknown or archived."""
     place = await db_session.get(Place, place_id)
     if place is None or place.is_archived:
-        raise ApiError(
-            404,
-            "place_not_found",
-            "This place is no longer listed.",
-            f"No listed place has the id {place_id!r}.",
-        )
+        raise build_place_not_found_error(place_id)
     return place
+
+
+def build_place_not_found_error(place_id: str) -> ApiError:
+    detail = f"No listed place has the id {place_id!r}."
+    return ApiError(404, "place_not_found", "This place is no longer listed.", detail)
 
 
 async def get_gzipped_snapshot(db_session: AsyncSession, version: Version) -> bytes:

@@ -10,7 +10,8 @@ NOTIFY_SESSION_ENDED = """
 CREATE FUNCTION notify_session_ended() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
     PERFORM pg_notify(
-        'smultron_events', json_build_object('type', 'sessionEnded', 'sessionId', OLD.id)::text
+        'smultron_events',
+        json_build_object('type', 'sessionEnded', 'userId', OLD.user_id, 'sessionId', OLD.id)::text
     );
     RETURN NULL;
 END $$;

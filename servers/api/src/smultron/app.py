@@ -10,6 +10,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from smultron.accounts.router import router as accounts_router
 from smultron.auth.router import router as auth_router
+from smultron.core.body_limit import BodyLimitMiddleware
 from smultron.core.database import get_engine
 from smultron.core.errors import ErrorResponse, register_error_handlers
 from smultron.core.health import router as health_router
@@ -18,11 +19,13 @@ from smultron.core.settings import get_settings
 from smultron.lists.router import router as lists_router
 from smultron.photos.router import router as photos_router
 from smultron.places.router import router as places_router
-from smultron.towns.router import router as towns_router
+from smultron.realtime.hub import Hub
+from smultron.realtime.listener import run_hub
+from smultron.realtime.router import router as realtime_router
 from smultron.reviews.router import router as reviews_router
+from smultron.towns.router import router as towns_router
 from smultron.usage.router import router as usage_router
 
-MAX_BODY_BYTES = 64 * 1024
 GZIP_LEVEL = 5
 
 ROUTERS = [
@@ -35,12 +38,14 @@ ROUTERS = [
     reviews_router,
     lists_router,
     usage_router,
+    realtime_router,
 ]
 
 
 @asynccontextmanager
-async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-    yield
+async def manage_lifespan(_app: FastAPI) -> AsyncIterator[dict[str, Hub]]:
+    async with run_hub() as hub:
+        yield {"hub": hub}
     await get_engine().dispose()
 
 
@@ -51,7 +56,6 @@ def create_api() -> FastAPI:
         version=version("smultron"),
         lifespan=manage_lifespan,
         openapi_url=None,
-        max_body_size=MAX_BODY_BYTES,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,
     )
@@ -66,6 +70,7 @@ def create_app() -> FastAPI:
     configure_logging()
 
     app = create_api()
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     if settings.cors_origins:
         app.add_middleware(

@@ -9,6 +9,7 @@ import typer
 import uvicorn
 from sqlalchemy.exc import OperationalError
 
+from smultron.accounts.cli import app as users_app
 from smultron.app import create_api
 from smultron.catalogue.cli import app as catalogue_app
 from smultron.core.errors import ApiError
@@ -16,6 +17,7 @@ from smultron.core.logging import configure_logging
 from smultron.core.migrations import upgrade_database
 from smultron.core.settings import SettingsError
 from smultron.towns.cli import app as towns_app
+from smultron.usage.cli import app as usage_app
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 1024
 SHUTDOWN_TIMEOUT_SECONDS = 10
@@ -26,6 +28,8 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+app.add_typer(users_app, name="users")
+app.add_typer(usage_app)
 app.add_typer(catalogue_app, name="catalogue")
 app.add_typer(towns_app, name="towns")
 

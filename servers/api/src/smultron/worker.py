@@ -5,11 +5,26 @@ from celery.signals import setup_logging
 from smultron.core.jobs import celery_app
 from smultron.core.logging import configure_logging
 
+
+def schedule_task(task_name: str, *, interval_seconds: int) -> dict[str, object]:
+    # With an expiry, the runs that pile up during a worker outage are discarded.
+    return {
+        "task": task_name,
+        "schedule": interval_seconds,
+        "options": {"expires": interval_seconds},
+    }
+
+
 celery_app.conf.imports = [
     "smultron.models",
+    "smultron.cleanup",
+    "smultron.mail.tasks",
 ]
 
-celery_app.conf.beat_schedule = {}
+celery_app.conf.beat_schedule = {
+    "sweep the outbox": schedule_task("mail.sweep", interval_seconds=10),
+    "delete expired rows": schedule_task("cleanup.run", interval_seconds=15 * 60),
+}
 
 
 @setup_logging.connect

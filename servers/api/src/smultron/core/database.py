@@ -13,8 +13,15 @@ from sqlalchemy.orm import DeclarativeBase
 
 from smultron.core.settings import get_settings
 
-CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 10
+# libpq parameters. The timeouts turn a database host that has gone silent into an error.
+CONNECTION_OPTIONS: dict[str, Any] = {
+    "connect_timeout": 3,
+    "tcp_user_timeout": 10_000,
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "options": "-c timezone=UTC",
+}
 
 Result = TypeVar("Result")
 
@@ -33,7 +40,7 @@ class Base(DeclarativeBase):
 
 
 def get_database_url() -> URL:
-    return make_url(str(get_settings().database_url)).set(drivername="postgresql+psycopg")
+    return make_url(get_settings().database_url).set(drivername="postgresql+psycopg")
 
 
 def create_engine() -> AsyncEngine:
@@ -45,7 +52,7 @@ def create_engine() -> AsyncEngine:
         pool_pre_ping=True,
         # Exceptions are logged, and parameters contain personal data.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args=CONNECTION_OPTIONS,
     )
 
 

@@ -1,7 +1,6 @@
 """The one error shape of the API, and the handlers that produce it."""
 
 from collections.abc import Mapping
-from http import HTTPStatus
 
 import structlog
 from fastapi import FastAPI, Request
@@ -59,6 +58,13 @@ class ApiError(Exception):
         return JSONResponse(body.model_dump(), self.status_code, self.headers)
 
 
+def build_http_error(
+    status_code: int, detail: str, headers: Mapping[str, str] | None = None
+) -> ApiError:
+    code, message = HTTP_ERRORS.get(status_code, ("invalid_request", INVALID_REQUEST_MESSAGE))
+    return ApiError(status_code, code, message, detail, headers)
+
+
 def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApiError)(_handle_api_error)
     app.exception_handler(RequestValidationError)(_handle_validation_error)
@@ -80,19 +86,18 @@ async def _handle_validation_error(
         f"{'.'.join(map(str, item['loc']))}: {item['msg']}"
         for item in error.errors()[:MAX_REPORTED_VALIDATION_ERRORS]
     )
-    return ApiError(422, "invalid_request", INVALID_REQUEST_MESSAGE, detail).build_response()
+    return build_http_error(422, detail).build_response()
 
 
 async def _handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
-    code, message = HTTP_ERRORS.get(error.status_code, ("invalid_request", INVALID_REQUEST_MESSAGE))
     detail = f"{request.method} {request.url.path}: {error.detail}"
-    return ApiError(error.status_code, code, message, detail, error.headers).build_response()
+    return build_http_error(error.status_code, detail, error.headers).build_response()
 
 
 async def _handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
     logger.error("database_unavailable", error=str(error))
     return ApiError(
-        HTTPStatus.SERVICE_UNAVAILABLE,
+        503,
         "service_unavailable",
         "Smultron is briefly unavailable. Please try again in a moment.",
         "The database is unavailable.",
@@ -103,7 +108,7 @@ async def _handle_database_outage(_request: Request, error: Exception) -> JSONRe
 async def _handle_unexpected_error(_request: Request, error: Exception) -> JSONResponse:
     # Starlette raises the error again after this handler, and uvicorn logs it.
     return ApiError(
-        HTTPStatus.INTERNAL_SERVER_ERROR,
+        500,
         "internal_error",
         "Something went wrong on our side. Please try again.",
         f"Unhandled {type(error).__name__}.",

@@ -7,7 +7,7 @@ from celery import Celery
 from kombu.exceptions import OperationalError as BrokerError
 from sqlalchemy.exc import SQLAlchemyError
 
-from smultron.core.database import CONNECT_TIMEOUT_SECONDS, get_database_url
+from smultron.core.database import CONNECTION_OPTIONS, get_database_url
 from smultron.core.settings import get_settings
 
 BROKER_TIMEOUT_SECONDS = 3
@@ -27,7 +27,7 @@ def build_celery_config() -> dict[str, Any]:
         broker_url = "sqla+" + get_database_url().render_as_string(hide_password=False)
         transport_options = {
             "pool_pre_ping": True,
-            "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+            "connect_args": CONNECTION_OPTIONS,
         }
 
     return {

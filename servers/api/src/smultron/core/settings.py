@@ -1,5 +1,6 @@
 """Server settings, read from environment variables and an optional `.env` file."""
 
+from contextlib import suppress
 from functools import cache
 from pathlib import Path
 from typing import Annotated, Literal
@@ -10,11 +11,12 @@ from pydantic import (
     Field,
     FilePath,
     HttpUrl,
-    PostgresDsn,
     SecretStr,
     ValidationError,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 PROJECT_DIRECTORY = Path(__file__).resolve().parents[3]
 ENV_PREFIX = "SMULTRON_"
@@ -22,6 +24,13 @@ ENV_PREFIX = "SMULTRON_"
 
 class SettingsError(Exception):
     """One or more settings are missing or invalid."""
+
+
+def validate_database_url(url: str) -> str:
+    with suppress(ArgumentError, ValueError):
+        if make_url(url).get_backend_name() in ("postgres", "postgresql"):
+            return url
+    raise ValueError("expected postgresql://user:password@host:port/database")
 
 
 def normalize_base_url(url: str) -> str:
@@ -34,6 +43,7 @@ def split_comma_separated(value: object) -> object:
     return value
 
 
+DatabaseUrl = Annotated[str, AfterValidator(validate_database_url)]
 BaseUrl = Annotated[str, AfterValidator(normalize_base_url)]
 CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(split_comma_separated)]
 MailAddress = Annotated[str, Field(pattern=r"^[^@\s<>]+@[^@\s<>]+$")]
@@ -47,7 +57,7 @@ class Settings(BaseSettings):
         extra="ignore",
     )
 
-    database_url: PostgresDsn = Field(validation_alias="DATABASE_URL")
+    database_url: DatabaseUrl = Field(validation_alias="DATABASE_URL", repr=False)
     database_pool_size: int = Field(default=10, ge=1)
     broker_url: str | None = None
 

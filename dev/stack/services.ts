@@ -1,0 +1,113 @@
+// The processes that make up a local stack.
+import { mkdirSync, rmSync } from 'node:fs';
+import path from 'node:path';
+
+import { LOOPBACK_ADDRESS, METRO_PORT, type Stack } from './addresses';
+import { waitForUrl } from './network';
+import {
+  ROOT_DIRECTORY,
+  SERVER_DIRECTORY,
+  buildServerEnvironment,
+  findServerPrograms,
+  getCacheDirectory,
+  getLanHost,
+} from './serverEnvironment';
+import type { Command, Supervisor } from './supervisor';
+
+/** Prepares the database, then starts the mailbox, the API and Celery. */
+export async function startBackend(supervisor: Supervisor, stack: Stack): Promise<void> {
+  const binDirectory = findServerPrograms();
+  const buildServerCommand = (program: string, ...args: string[]): Command => ({
+    program: path.join(binDirectory, program),
+    args,
+    cwd: SERVER_DIRECTORY,
+    env: buildServerEnvironment(stack),
+  });
+  const isTestStack = stack.mode === 'test';
+  const bindAddress = getLanHost(stack) ? '0.0.0.0' : LOOPBACK_ADDRESS;
+
+  // The mailbox and Celery's schedule start empty each time.
+  const runDirectory = path.join(getCacheDirectory(stack), stack.databaseName);
+  rmSync(runDirectory, { recursive: true, force: true });
+  mkdirSync(runDirectory, { recursive: true });
+
+  const exitCode = await supervisor.runCommand(
+    buildServerCommand(
+      'python',
+      path.join(__dirname, 'prepare_database.py'),
+      ...(isTestStack ? ['--recreate'] : []),
+    ),
+  );
+  if (exitCode !== 0) {
+    // The script has printed the reason.
+    await supervisor.stop(exitCode);
+  }
+
+  supervisor.startService(
+    'mailbox',
+    buildNodeCommand('maildev', [
+      `--smtp=${stack.ports.smtp}`,
+      `--ip=${LOOPBACK_ADDRESS}`,
+      `--web=${stack.ports.mailbox}`,
+      `--web-ip=${bindAddress}`,
+      `--mail-directory=${path.join(runDirectory, 'mail')}`,
+      '--silent',
+    ]),
+  );
+  supervisor.startService(
+    'api',
+    buildServerCommand(
+      'smultron',
+      'serve',
+      `--host=${bindAddress}`,
+      `--port=${stack.ports.api}`,
+      `--workers=${isTestStack ? 2 : 1}`,
+    ),
+  );
+  supervisor.startService(
+    'celery',
+    buildServerCommand(
+      'celery',
+      '--app=smultron.worker',
+      '--quiet',
+      'worker',
+      '--pool=solo',
+      '--beat',
+      `--schedule=${path.join(runDirectory, 'schedule')}`,
+    ),
+  );
+
+  await Promise.all([waitForUrl(`${stack.apiUrl}/health`), waitForUrl(stack.mailboxUrl)]);
+}
+
+export async function startPreview(supervisor: Supervisor, stack: Stack): Promise<void> {
+  supervisor.startService('preview', {
+    ...buildNodeCommand('vite', [
+      '--config=dev/preview/vite.config.ts',
+      `--host=${LOOPBACK_ADDRESS}`,
+      `--port=${stack.ports.preview}`,
+      '--strictPort',
+      '--logLevel=warn',
+    ]),
+    env: { ...process.env, SMULTRON_API_URL: stack.apiUrl, SMULTRON_MAILBOX_URL: stack.mailboxUrl },
+  });
+
+  await waitForUrl(stack.previewUrl);
+}
+
+export async function startMetro(supervisor: Supervisor): Promise<void> {
+  supervisor.startService('metro', {
+    ...buildNodeCommand('react-native', ['start', `--port=${METRO_PORT}`, '--no-interactive']),
+    cwd: path.join(ROOT_DIRECTORY, 'apps/mobile'),
+  });
+
+  await waitForUrl(`http://localhost:${METRO_PORT}/status`);
+}
+
+function buildNodeCommand(program: string, args: string[]): Command {
+  return {
+    program: path.join(ROOT_DIRECTORY, 'node_modules/.bin', program),
+    args,
+    cwd: ROOT_DIRECTORY,
+  };
+}

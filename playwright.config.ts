@@ -22,6 +22,7 @@ function findChromium(): string {
 
 export default defineConfig({
   outputDir: `test-results/${TEST_STACK.databaseName}`,
+  globalSetup: './dev/stack/buildTestPreview.ts',
   forbidOnly: Boolean(process.env.CI),
   // The map renders on the CPU, so more workers only slow each other down.
   workers: 2,

@@ -1,8 +1,9 @@
 // The processes that make up a local stack.
-import { mkdirSync, rmSync } from 'node:fs';
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { LOOPBACK_ADDRESS, METRO_PORT, type Stack } from './addresses';
+import { TEST_PREVIEW_DIRECTORY } from './buildTestPreview';
 import { waitForUrl } from './network';
 import {
   ROOT_DIRECTORY,
@@ -81,9 +82,17 @@ export async function startBackend(supervisor: Supervisor, stack: Stack): Promis
 }
 
 export async function startPreview(supervisor: Supervisor, stack: Stack): Promise<void> {
+  // Tests use a production build, which loads faster and does not reload when a file changes.
+  const isTestStack = stack.mode === 'test';
+  if (isTestStack) {
+    mkdirSync(TEST_PREVIEW_DIRECTORY, { recursive: true });
+    writeFileSync(path.join(TEST_PREVIEW_DIRECTORY, 'index.html'), 'Not built yet.');
+  }
+
   supervisor.startService('preview', {
     ...buildNodeCommand('vite', [
-      '--config=dev/preview/vite.config.ts',
+      ...(isTestStack ? ['preview', `--outDir=${TEST_PREVIEW_DIRECTORY}`] : []),
+      '--config=dev/preview/vite.config.mts',
       `--host=${LOOPBACK_ADDRESS}`,
       `--port=${stack.ports.preview}`,
       '--strictPort',

@@ -1,0 +1,39 @@
+@font-face {
+  font-family: FamiljenGrotesk-Bold;
+  src: url('../../apps/mobile/src/assets/fonts/FamiljenGrotesk-Bold.ttf');
+}
+
+@font-face {
+  font-family: FamiljenGrotesk-SemiBold;
+  src: url('../../apps/mobile/src/assets/fonts/FamiljenGrotesk-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../../apps/mobile/src/assets/fonts/Inter-Regular.ttf');
+}
+
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../../apps/mobile/src/assets/fonts/Inter-SemiBold.ttf');
+}
+
+html,
+body,
+#root {
+  display: flex;
+  width: 100%;
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+/* A phone draws neither scroll bars nor a focus ring inside a text field. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}

@@ -7,6 +7,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
+from fastapi.staticfiles import StaticFiles
 
 from smultron.accounts.router import router as accounts_router
 from smultron.auth.router import router as auth_router
@@ -17,6 +18,8 @@ from smultron.core.health import router as health_router
 from smultron.core.logging import RequestLogMiddleware, configure_logging
 from smultron.core.settings import get_settings
 from smultron.lists.router import router as lists_router
+from smultron.pages.rendering import STATIC_DIRECTORY
+from smultron.pages.router import router as pages_router
 from smultron.photos.router import router as photos_router
 from smultron.places.router import router as places_router
 from smultron.realtime.hub import Hub
@@ -39,6 +42,7 @@ ROUTERS = [
     lists_router,
     usage_router,
     realtime_router,
+    pages_router,
 ]
 
 
@@ -70,6 +74,7 @@ def create_app() -> FastAPI:
     configure_logging()
 
     app = create_api()
+    app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     if settings.cors_origins:

@@ -6,6 +6,7 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from psycopg.errors import ForeignKeyViolation
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
@@ -71,6 +72,7 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(HTTPException)(_handle_http_error)
     for error_class in DATABASE_OUTAGE_ERRORS:
         app.exception_handler(error_class)(_handle_database_outage)
+    app.exception_handler(exc.IntegrityError)(_handle_integrity_error)
     app.exception_handler(Exception)(_handle_unexpected_error)
 
 
@@ -103,6 +105,15 @@ async def _handle_database_outage(_request: Request, error: Exception) -> JSONRe
         "The database is unavailable.",
         {"Retry-After": str(DATABASE_RETRY_AFTER_SECONDS)},
     ).build_response()
+
+
+async def _handle_integrity_error(_request: Request, error: exc.IntegrityError) -> JSONResponse:
+    # Services check what they refer to, so that row was deleted during the request.
+    if not isinstance(error.orig, ForeignKeyViolation):
+        raise error
+    detail = f"A concurrent deletion violated {error.orig.diag.constraint_name}."
+    message = "Something changed in the meantime. Please try again."
+    return ApiError(409, "conflict", message, detail).build_response()
 
 
 async def _handle_unexpected_error(_request: Request, error: Exception) -> JSONResponse:

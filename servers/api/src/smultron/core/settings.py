@@ -81,6 +81,7 @@ class Settings(BaseSettings):
     operator_name: str
     operator_address: str
     operator_email: MailAddress
+    backup_retention_days: int = Field(default=30, ge=2)
 
     ios_app_ids: CommaSeparated = []
     android_package_name: str | None = None

@@ -6,6 +6,8 @@ import { openFakeSocket } from './realtime';
 import { registerAccountRoutes } from './routes/account';
 import { registerAuthRoutes } from './routes/auth';
 import { registerPlaceRoutes } from './routes/places';
+import { registerReviewRoutes } from './routes/reviews';
+import { registerTownRoutes } from './routes/towns';
 import { FakeState } from './state';
 
 export const FAKE_API_URL = 'https://api.smultron.test';
@@ -65,6 +67,8 @@ export function createFakeServer(): FakeServer {
   registerAuthRoutes(app, state);
   registerAccountRoutes(app, state);
   registerPlaceRoutes(app, state);
+  registerReviewRoutes(app, state);
+  registerTownRoutes(app);
   app.notFound(() => buildErrorResponse(404, 'not_found'));
 
   async function handleRequest(request: Request): Promise<Response> {

@@ -32,8 +32,8 @@ export function computeBounds(points: readonly Coordinates[]): Bounds {
     return SWEDEN_BOUNDS;
   }
 
-  const latitudes = points.map(point => point.lat);
-  const longitudes = points.map(point => point.lon);
+  const latitudes = points.map((point) => point.lat);
+  const longitudes = points.map((point) => point.lon);
 
   return {
     south: Math.min(...latitudes),

@@ -1,4 +1,5 @@
 import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
+import { faMapLocationDot } from '@fortawesome/free-solid-svg-icons/faMapLocationDot';
 import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
@@ -10,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FrostedBackground } from '../components/FrostedBackground';
 import { Icon, type IconDefinition } from '../components/Icon';
+import { MapScreen } from '../screens/Map/MapScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { typography, useTheme } from '../theme';
 import type { TabParamList } from './types';
@@ -45,6 +47,11 @@ export function TabNavigator(): ReactElement {
         tabBarInactiveTintColor: colors.textSecondary,
       }}
     >
+      <Tab.Screen
+        name="MapTab"
+        component={MapScreen}
+        options={buildTabOptions(t('tabs.map'), faMapLocationDot)}
+      />
       <Tab.Screen
         name="SettingsTab"
         component={SettingsScreen}

@@ -1,0 +1,129 @@
+import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Place, Town } from '../../../api/types';
+import { Banner } from '../../../components/Banner';
+import { EmptyState } from '../../../components/EmptyState';
+import { spacing } from '../../../theme';
+import type { TownSearch } from '../hooks/useTownSearch';
+import { PlaceResultRow, SkeletonResultRow, TownResultRow } from './ResultRows';
+import { SectionHeader } from './SectionHeader';
+
+/** Few enough that the first town shows above the keyboard. */
+const COLLAPSED_PLACE_COUNT = 3;
+
+interface SearchResultsProps {
+  query: string;
+  places: Place[];
+  townSearch: TownSearch;
+  onPlacePress: (placeId: string) => void;
+  onTownPress: (town: Town) => void;
+}
+
+/** Towns arrive later than places, so they come last, where they move no row under a finger. */
+export function SearchResults({
+  query,
+  places,
+  townSearch,
+  onPlacePress,
+  onTownPress,
+}: SearchResultsProps): ReactElement {
+  const { t } = useTranslation('map');
+  const insets = useSafeAreaInsets();
+  const [expandedQuery, setExpandedQuery] = useState<string | null>(null);
+
+  const isExpanded = expandedQuery === query;
+  const expandAction = isExpanded
+    ? { label: t('search.showFewer'), onPress: () => setExpandedQuery(null) }
+    : {
+        label: t('search.showAll', { total: places.length }),
+        onPress: () => setExpandedQuery(query),
+      };
+  const hasNoMatches =
+    places.length === 0 && townSearch.towns.length === 0 && townSearch.status !== 'loading';
+
+  return (
+    <FlashList
+      data={isExpanded ? places : places.slice(0, COLLAPSED_PLACE_COUNT)}
+      keyExtractor={(place) => place.id}
+      renderItem={({ item }) => (
+        <PlaceResultRow place={item} query={query} onPress={onPlacePress} />
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+      ListHeaderComponent={
+        places.length > 0 ? (
+          <SectionHeader
+            title={t('search.places')}
+            action={places.length > COLLAPSED_PLACE_COUNT ? expandAction : undefined}
+          />
+        ) : null
+      }
+      ListFooterComponent={
+        <>
+          <TownResults query={query} townSearch={townSearch} onTownPress={onTownPress} />
+          {hasNoMatches && (
+            <EmptyState
+              icon={faMagnifyingGlass}
+              title={t('search.noMatches')}
+              message={t('search.noMatchesMessage')}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}
+
+function TownResults({
+  query,
+  townSearch: { status, towns, retry },
+  onTownPress,
+}: Pick<SearchResultsProps, 'query' | 'townSearch' | 'onTownPress'>) {
+  const { t } = useTranslation(['map', 'common']);
+
+  if (status === 'offline') {
+    return <Banner icon={faCloudArrowDown} message={t('search.offline')} style={styles.banner} />;
+  }
+
+  if (status === 'failed') {
+    return (
+      <Banner
+        icon={faCloudArrowDown}
+        message={t('search.townsFailed')}
+        action={{ label: t('common:actions.retry'), onPress: retry }}
+        style={styles.banner}
+      />
+    );
+  }
+
+  if (status === 'loaded' && towns.length === 0) {
+    return null;
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('search.towns')} />
+      {towns.length === 0 && <SkeletonResultRow />}
+      {towns.map((town) => (
+        <TownResultRow
+          key={`${town.name}:${town.lat},${town.lon}`}
+          town={town}
+          query={query}
+          onPress={onTownPress}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginTop: spacing.md, marginHorizontal: spacing.lg },
+});

@@ -4,6 +4,7 @@ import type { Schemas } from './types';
 
 export type Review = Schemas['Review'];
 export type ReviewInput = Schemas['ReviewInput'];
+export type ReviewFields = Required<ReviewInput>;
 export type ReviewPage = Schemas['ReviewPage'];
 export type RatingSummary = Schemas['RatingSummary'];
 export type ReportReason = Schemas['ReportInput']['reason'];
@@ -11,7 +12,11 @@ export type BlockedAuthor = Schemas['BlockedAuthor'];
 
 const REVIEWS_PATH = '/places/{placeId}/reviews';
 
-export function fetchReviewPage(api: ApiClient, placeId: string, cursor?: string): Promise<ReviewPage> {
+export function fetchReviewPage(
+  api: ApiClient,
+  placeId: string,
+  cursor?: string,
+): Promise<ReviewPage> {
   return readResponse(api.GET(REVIEWS_PATH, { params: { path: { placeId }, query: { cursor } } }));
 }
 
@@ -53,7 +58,11 @@ export async function deleteReview(api: ApiClient, placeId: string): Promise<voi
   }
 }
 
-export async function reportReview(api: ApiClient, reviewId: string, reason: ReportReason): Promise<void> {
+export async function reportReview(
+  api: ApiClient,
+  reviewId: string,
+  reason: ReportReason,
+): Promise<void> {
   await readResponse(
     api.POST('/reviews/{reviewId}/reports', { params: { path: { reviewId } }, body: { reason } }),
   );
@@ -63,7 +72,11 @@ export function fetchBlockedAuthors(api: ApiClient): Promise<BlockedAuthor[]> {
   return readResponse(api.GET('/blocked-authors'));
 }
 
-export async function setAuthorBlocked(api: ApiClient, authorId: string, isBlocked: boolean): Promise<void> {
+export async function setAuthorBlocked(
+  api: ApiClient,
+  authorId: string,
+  isBlocked: boolean,
+): Promise<void> {
   const request = { params: { path: { authorId } } };
 
   await readResponse(

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import type { Place } from '../api/types';
 import { buildNavigationUrl, getDestination, type NavigationApp } from '../domain/navigationUrls';
 import { useOpenUrl } from './useOpenUrl';
-import { useSettings } from './useServices';
+import { useSettings, useUserServices } from './useServices';
 
 /**
  * Returns a function that opens directions to `place` in `app`. Without `app` it uses the
@@ -14,6 +14,7 @@ import { useSettings } from './useServices';
 export function useStartNavigation(): (place: Place, app?: NavigationApp) => void {
   const navigation = useNavigation();
   const openUrl = useOpenUrl();
+  const { trackUsage } = useUserServices();
   const rememberedApp = useSettings((state) => state.navigationApp);
 
   return useCallback(
@@ -26,7 +27,8 @@ export function useStartNavigation(): (place: Place, app?: NavigationApp) => voi
 
       const iosVersion = Platform.OS === 'ios' ? Platform.Version : undefined;
       openUrl(buildNavigationUrl(selectedApp, getDestination(place), iosVersion));
+      trackUsage('directions_opened');
     },
-    [navigation, openUrl, rememberedApp],
+    [navigation, openUrl, rememberedApp, trackUsage],
   );
 }

@@ -28,7 +28,7 @@ export type MainStackParamList = {
   Search: undefined;
   PlaceDetail: { placeId: string };
   PlaceReviews: { placeId: string };
-  ReviewForm: { placeId: string; initialRating?: number };
+  ReviewForm: { placeId: string };
   PhotoViewer: { placeId: string; initialIndex: number };
   NavigationAppPicker: { placeId: string };
   SaveToList: { placeId: string };

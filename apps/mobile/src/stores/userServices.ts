@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 import { createApiClient, readResponse, type ApiClient } from '../api/client';
 import { ignoreRequestError } from '../api/errors';
+import type { ReviewFields } from '../api/reviews';
 import { createUserTransport } from '../api/tokenManager';
 import type { Schemas } from '../api/types';
 import { createAccountActions, type AccountActions } from './accountActions';
@@ -25,6 +26,8 @@ export interface UserServices {
   listsStore: ListsStore;
   locationStore: LocationStore;
   recentSearchesStore: RecentSearchesStore;
+  /** By place id, the review that the user was writing when the session expired. */
+  reviewDrafts: Map<string, ReviewFields>;
   /** Sends a usage event if the user consents. Events are never stored or retried. */
   trackUsage(name: Schemas['UsageEventName']): void;
 }
@@ -65,6 +68,7 @@ export function createUserServices(services: Services, userId: string): UserServ
     listsStore,
     locationStore: createLocationStore({ location: platform.location }),
     recentSearchesStore: createRecentSearchesStore({ storage, onStorageError }),
+    reviewDrafts: new Map(),
 
     trackUsage(name) {
       if (hasUsageConsent(services)) {

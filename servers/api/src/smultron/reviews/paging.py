@@ -7,8 +7,8 @@ from typing import Any
 from sqlalchemy import Select, bindparam, exists, false, func, select, true, tuple_, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from smultron.core.errors import ApiError
 from smultron.places.models import Place
+from smultron.places.service import build_place_not_found_error
 from smultron.reviews import schemas
 from smultron.reviews.models import MAX_RATING, MIN_RATING, AuthorBlock, RatingCount, Review
 from smultron.reviews.queries import SELECT_REVIEWS
@@ -80,12 +80,7 @@ async def get_review_page(
     )
     rows = result.all()
     if not rows:
-        raise ApiError(
-            404,
-            "place_not_found",
-            "This place is no longer listed.",
-            f"No listed place has the id {place_id!r}.",
-        )
+        raise build_place_not_found_error(place_id)
 
     reviews = [schemas.Review.model_validate(row) for row in rows if row.is_own_review is False]
     own_row = next((row for row in rows if row.is_own_review), None)

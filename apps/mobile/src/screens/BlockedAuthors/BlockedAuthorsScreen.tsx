@@ -1,0 +1,75 @@
+import { faUserCheck } from '@fortawesome/free-solid-svg-icons/faUserCheck';
+import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ListGroup } from '../../components/ListGroup';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { Skeleton } from '../../components/Skeleton';
+import { useBlockedAuthors } from '../../hooks/useBlockedAuthors';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { radii } from '../../theme';
+import { BlockedAuthorRow } from './BlockedAuthorRow';
+
+export function BlockedAuthorsScreen(): ReactElement {
+  const { t } = useTranslation('place');
+
+  return (
+    <ScrollScreen title={t('blockedAuthors.title')} isGrouped>
+      <BlockedAuthorsContent />
+    </ScrollScreen>
+  );
+}
+
+function BlockedAuthorsContent(): ReactElement {
+  const { t } = useTranslation(['place', 'common']);
+  const getErrorMessage = useErrorMessage();
+  const { data: authors, error, refetch } = useBlockedAuthors();
+
+  if (!authors && error) {
+    return (
+      <EmptyState
+        icon={faWifi}
+        title={t('blockedAuthors.loadFailedTitle')}
+        message={getErrorMessage(error)}
+        style={styles.notice}
+      >
+        <Button label={t('common:actions.retry')} size="small" onPress={() => void refetch()} />
+      </EmptyState>
+    );
+  }
+
+  if (!authors) {
+    return (
+      <View accessible role="progressbar" aria-label={t('common:loading')}>
+        <Skeleton height={136} borderRadius={radii.lg} />
+      </View>
+    );
+  }
+
+  if (authors.length === 0) {
+    return (
+      <EmptyState
+        icon={faUserCheck}
+        title={t('blockedAuthors.emptyTitle')}
+        message={t('blockedAuthors.emptyMessage')}
+        style={styles.notice}
+      />
+    );
+  }
+
+  return (
+    <ListGroup footer={t('blockedAuthors.note')}>
+      {authors.map((author) => (
+        <BlockedAuthorRow key={author.userId} author={author} />
+      ))}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexGrow: 0.8 },
+});

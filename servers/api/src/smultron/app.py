@@ -10,6 +10,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.staticfiles import StaticFiles
 
 from smultron.accounts.router import router as accounts_router
+from smultron.admin.console import mount_console
 from smultron.auth.router import router as auth_router
 from smultron.core.body_limit import BodyLimitMiddleware
 from smultron.core.database import get_engine
@@ -75,6 +76,7 @@ def create_app() -> FastAPI:
 
     app = create_api()
     app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
+    mount_console(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     if settings.cors_origins:

@@ -19,10 +19,14 @@ celery_app.conf.imports = [
     "smultron.models",
     "smultron.cleanup",
     "smultron.mail.tasks",
+    "smultron.photos.tasks",
+    "smultron.catalogue.tasks",
 ]
 
 celery_app.conf.beat_schedule = {
     "sweep the outbox": schedule_task("mail.sweep", interval_seconds=10),
+    "sweep photo uploads": schedule_task("photos.sweep", interval_seconds=30),
+    "sweep import jobs": schedule_task("catalogue.sweep", interval_seconds=30),
     "delete expired rows": schedule_task("cleanup.run", interval_seconds=15 * 60),
 }
 

@@ -1,6 +1,6 @@
 """What an import changed or would change, and why it was rejected."""
 
-from pydantic import BaseModel
+from pydantic import BaseModel, field_validator
 
 
 class Problem(BaseModel):
@@ -10,6 +10,12 @@ class Problem(BaseModel):
     row_number: int | None = None
     column: str | None = None
     message: str
+
+    @field_validator("column", "message")
+    @classmethod
+    def replace_nul(cls, text: str | None) -> str | None:
+        """Both can quote the file, and PostgreSQL cannot store NUL in a job's report."""
+        return text and text.replace("\x00", "\ufffd")
 
     def __str__(self) -> str:
         location = [self.file_name]

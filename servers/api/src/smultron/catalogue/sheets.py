@@ -112,7 +112,8 @@ def _read_rows(
 ) -> Sheet:
     result = Sheet()
     for row_number, texts in numbered_rows:
-        if not "".join(texts).strip() or _normalize_header(texts[:3], columns) == names[:3]:
+        is_repeated_header = _normalize_header(texts[:3], columns) == names[:3]
+        if is_repeated_header or not "".join(texts).strip():
             continue
         if row_number > MAX_ROW_COUNT:
             raise UnreadableFileError(f"The file has more than {MAX_ROW_COUNT} rows.")
@@ -133,6 +134,10 @@ def _check_row_structure(row: SheetRow, texts: list[str], names: list[str]) -> l
             "cell, an unclosed quote or a separator in unquoted text."
         )
         return [row.build_problem(None, message)]
+
+    last_named_index = max(index for index, name in enumerate(names) if name)
+    if "".join(texts[last_named_index + 1 :]).strip():
+        return [row.build_problem(None, "The row ends with a cell that has no column name.")]
 
     return [
         row.build_problem(column, f"The cell holds the spreadsheet error {text}.")

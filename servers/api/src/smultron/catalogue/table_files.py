@@ -26,6 +26,7 @@ XLSX_COLUMN_WIDTH = 22
 # A spreadsheet program evaluates a CSV cell that starts with one of these characters. Matching
 # leading apostrophes too makes the escape reversible.
 _FORMULA_START = re.compile(r"'*[=+\-@\t\r]")
+_END_MARKER = "\ud800"  # A lone surrogate cannot occur in decoded UTF-8.
 
 Table = Iterator[list[str]]
 
@@ -100,14 +101,21 @@ def _decode_text(content: bytes) -> str:
 
 
 def _read_csv_rows(text: str, delimiter: str) -> Table:
-    reader = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+    # An unclosed quote swallows the rest of the file, including this last line. The reader's
+    # strict mode would detect that too, but it also rejects a space after a closing quote.
+    lines = io.StringIO(f"{text}\n{_END_MARKER}", newline="")
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
+    first_line_number = 1
     try:
         for row in reader:
+            if row == [_END_MARKER]:
+                return
+            if row and row[-1].endswith(_END_MARKER):
+                raise csv.Error("unexpected end of data")
             yield [_unescape_formula(cell) for cell in row]
+            first_line_number = reader.line_num + 1
     except csv.Error as error:
-        raise UnreadableFileError(
-            f"The file is not valid CSV near line {reader.line_num}. Look for an unclosed quote."
-        ) from error
+        raise UnreadableFileError(f"Line {first_line_number} has an unclosed quote.") from error
 
 
 def _unescape_formula(text: str) -> str:
@@ -134,7 +142,7 @@ def _load_sheets(content: bytes, *, data_only: bool) -> list[list[list[str]]]:
     sheets = []
     for sheet in workbook.worksheets:
         # Some programs record wrong dimensions, which would cut rows off.
-        sheet.reset_dimensions()  # type: ignore[attr-defined]  # only on read-only sheets
+        sheet.reset_dimensions()
         rows = sheet.iter_rows(max_col=MAX_COLUMN_COUNT, values_only=True)
         # One row past the limit lets the caller report that it was exceeded.
         sheets.append([list(map(_format_cell, row)) for row in islice(rows, MAX_ROW_COUNT + 1)])

@@ -9,7 +9,7 @@ from smultron.catalogue.planning import ImportPlan
 from smultron.catalogue.report import ImportReport, Problem
 from smultron.catalogue.rows import DESCRIPTION_COLUMNS, TIP_COLUMNS, PlaceRow
 from smultron.catalogue.sheets import Sheet, SheetRow
-from smultron.places.hours import OpeningHours
+from smultron.places.hours import ALWAYS_OPEN, OpeningHours
 from smultron.towns.gazetteer import BUNDLED_GAZETTEER_PATH, COUNTIES, compute_distance_km
 from smultron.towns.search import build_search_key
 from smultron.towns.service import is_town_in_gazetteer
@@ -49,7 +49,7 @@ def _check_row(sheet_row: SheetRow, row: PlaceRow) -> Iterator[Problem]:
     if source and not _SOURCE.fullmatch(source):
         yield sheet_row.build_problem("source", "Write it as dataset:id, like osm:node/123.")
 
-    needs_date = hours and not OpeningHours.model_validate(hours).is_always_open()
+    needs_date = hours and OpeningHours.model_validate(hours) != ALWAYS_OPEN
     if needs_date and row.attributes["hours_checked_at"] is None:
         yield sheet_row.build_problem("hours_checked_at", "Hours need the date of their source.")
 

@@ -18,7 +18,6 @@ class Interval(BaseModel):
 
 
 ALL_DAY = Interval(open="00:00", close="24:00")
-ALWAYS_OPEN_WEEK = [[ALL_DAY]] * DAYS_PER_WEEK
 
 WeeklyHours = Annotated[
     list[list[Interval]],
@@ -56,5 +55,7 @@ class OpeningHours(BaseModel):
     seasons: list[Season]
     exceptions: list[HoursException]
 
-    def is_always_open(self) -> bool:
-        return self.weekly == ALWAYS_OPEN_WEEK and not self.seasons and not self.exceptions
+
+ALWAYS_OPEN = OpeningHours(
+    timezone="Europe/Stockholm", weekly=[[ALL_DAY]] * DAYS_PER_WEEK, seasons=[], exceptions=[]
+)

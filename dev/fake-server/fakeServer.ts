@@ -5,6 +5,7 @@ import { buildErrorResponse, type FakeApp } from './http';
 import { openFakeSocket } from './realtime';
 import { registerAccountRoutes } from './routes/account';
 import { registerAuthRoutes } from './routes/auth';
+import { registerListRoutes } from './routes/lists';
 import { registerPlaceRoutes } from './routes/places';
 import { registerReviewRoutes } from './routes/reviews';
 import { registerTownRoutes } from './routes/towns';
@@ -66,6 +67,7 @@ export function createFakeServer(): FakeServer {
   const app: FakeApp = new Hono();
   registerAuthRoutes(app, state);
   registerAccountRoutes(app, state);
+  registerListRoutes(app, state);
   registerPlaceRoutes(app, state);
   registerReviewRoutes(app, state);
   registerTownRoutes(app);

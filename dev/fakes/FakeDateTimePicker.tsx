@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { fromStockholmTime, toStockholmTime } from '../../apps/mobile/src/domain/stockholmTime';
@@ -122,7 +122,7 @@ function Clock(picker: DateTimePickerProps) {
 }
 
 /** An inline calendar or clock in place of the operating system's picker. */
-export function FakeDateTimePicker(props: DateTimePickerProps) {
+export function FakeDateTimePicker(props: DateTimePickerProps): ReactElement {
   return props.mode === 'date' ? <Calendar {...props} /> : <Clock {...props} />;
 }
 

@@ -1,4 +1,4 @@
-import { findDetours } from './alongTheWay';
+import { addsBridgeCrossing, findDetours } from './alongTheWay';
 import { computeLegs, sumLegs } from './legs';
 
 const south = { id: 'south', lat: 57, lon: 15 };
@@ -56,4 +56,13 @@ it('includes places on an island that the route already visits', () => {
 
 it('returns nothing for an empty route', () => {
   expect(findDetours([], [middle])).toEqual([]);
+});
+
+it.each([
+  ['adds', [langeErik], true],
+  ['does not add', [langeErik, { id: 'kalmar', lat: 56.658, lon: 16.3552 }], false],
+])('reports that a mainland place %s a bridge crossing', (_description, stops, expectedResult) => {
+  const [detour] = findDetours(stops, [{ id: 'figeholm', lat: 57.3735, lon: 16.5535 }]);
+
+  expect(addsBridgeCrossing(detour)).toBe(expectedResult);
 });

@@ -1,7 +1,7 @@
 import { computeDrivingMinutes, computeLegs, computeRoadKm, type RoutePoint } from './legs';
-import { findFerryIsland } from './waterCrossings';
+import { findFerryIsland, findWaterCrossing } from './waterCrossings';
 
-const MAX_ADDED_MINUTES = 90;
+export const MAX_ADDED_MINUTES = 90;
 
 export interface Detour<Point extends RoutePoint> {
   place: Point;
@@ -49,4 +49,11 @@ export function findDetours<Point extends RoutePoint>(
     .flatMap((place) => findCheapestDetour(place) ?? [])
     .filter((detour) => detour.addedMinutes <= MAX_ADDED_MINUTES)
     .sort((first, second) => first.addedMinutes - second.addedMinutes);
+}
+
+/** Whether the detour crosses the Kalmar Strait where the route does not, and so takes longer. */
+export function addsBridgeCrossing({ place, previousStop, nextStop }: Detour<RoutePoint>): boolean {
+  return [previousStop, nextStop ?? previousStop].every(
+    (stop) => findWaterCrossing(stop, place) === 'olandBridge',
+  );
 }

@@ -43,3 +43,7 @@ export function validateListName(
 export function containsPlace(list: Pick<TripList, 'items'>, placeId: string): boolean {
   return list.items.some((item) => item.placeId === placeId);
 }
+
+export function isListFull(list: Pick<TripList, 'items'>): boolean {
+  return list.items.length >= MAX_PLACES_PER_LIST;
+}

@@ -2,7 +2,7 @@ import type { Place } from '../api/types';
 import { encodeCoordinates, getDestination } from './navigationUrls';
 
 // Google Maps takes an origin, nine waypoints and a destination.
-const MAX_STOPS_PER_ROUTE = 11;
+export const MAX_STOPS_PER_ROUTE = 11;
 const MAX_FILE_NAME_LENGTH = 40;
 
 type ExportedPlace = Pick<Place, 'name' | 'town' | 'lat' | 'lon' | 'parking'>;

@@ -1,3 +1,4 @@
+import { faBookmark } from '@fortawesome/free-solid-svg-icons/faBookmark';
 import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { faMapLocationDot } from '@fortawesome/free-solid-svg-icons/faMapLocationDot';
 import {
@@ -14,6 +15,7 @@ import { Icon, type IconDefinition } from '../components/Icon';
 import { MapScreen } from '../screens/Map/MapScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { typography, useTheme } from '../theme';
+import { ListsNavigator } from './ListsNavigator';
 import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -51,6 +53,11 @@ export function TabNavigator(): ReactElement {
         name="MapTab"
         component={MapScreen}
         options={buildTabOptions(t('tabs.map'), faMapLocationDot)}
+      />
+      <Tab.Screen
+        name="ListsTab"
+        component={ListsNavigator}
+        options={buildTabOptions(t('tabs.lists'), faBookmark)}
       />
       <Tab.Screen
         name="SettingsTab"

@@ -89,6 +89,7 @@ export function startBackgroundSync(services: Services, userServices: UserServic
   }
 
   const subscriptions = [
+    userServices.savedPlacesStore.getState().startListening(),
     deviceStore.subscribe(updateConnection),
     sessionStore.subscribe(updateConnection),
     settingsStore.subscribe(({ pendingChanges }, previousState) => {

@@ -11,7 +11,7 @@ import {
   type ListRecord,
   type LocalList,
 } from '../domain/listRecords';
-import type { KeyValueStorage, Unsubscribe } from '../platform/types';
+import type { KeyValueStorage } from '../platform/types';
 import { coalesceCalls } from './coalesceCalls';
 import { createRecordStorage, type ListRecords } from './lists/recordStorage';
 import { syncRecords } from './lists/syncRecords';
@@ -24,7 +24,7 @@ export interface ListsState {
   savedPlaceIds: ReadonlySet<string>;
   pendingEditCount: number;
   isSyncing: boolean;
-  /** Whether a sync has succeeded since the app started. */
+  /** Whether a sync has ever succeeded on this phone. */
   hasSynced: boolean;
   /** The error of the latest sync, or null. */
   syncError: unknown;
@@ -32,8 +32,6 @@ export interface ListsState {
   load(): Promise<void>;
   /** Loads, sends the queued edits and fetches the server's lists. It never rejects. */
   sync(): Promise<void>;
-  /** Repeats a failed sync on a timer while edits are queued. */
-  startRetrying(): Unsubscribe;
   /** Returns the id of the new list. `name` must be normalized and valid. */
   createList(name: string): string;
   /** Applies `change` at once, then stores it, then sends it. */
@@ -51,8 +49,6 @@ interface ListsDependencies {
   onStorageError(error: unknown): void;
   getCurrentTime?: () => Date;
 }
-
-const RETRY_INTERVAL_MS = 30_000;
 
 function compareNewestFirst(first: LocalList, second: LocalList): number {
   return (
@@ -88,16 +84,6 @@ export function createListsStore({
     syncError: null,
     load,
     sync,
-
-    startRetrying() {
-      const timer = setInterval(() => {
-        const { syncError, pendingEditCount, isSyncing } = store.getState();
-        if (syncError !== null && pendingEditCount > 0 && !isSyncing) {
-          void sync();
-        }
-      }, RETRY_INTERVAL_MS);
-      return () => clearInterval(timer);
-    },
 
     createList(name) {
       const list = createEmptyList(generateUuid(), name, getCurrentTime());
@@ -156,10 +142,11 @@ export function createListsStore({
     }
 
     try {
+      const hasSynced = await recordStorage.hasSyncMarker();
       const storedRecords = await recordStorage.readRecords();
       // A list that was created during the read is newer than its stored copy.
       setRecords([...storedRecords.values(), ...records.values()]);
-      store.setState({ status: 'ready' });
+      store.setState({ status: 'ready', hasSynced });
     } catch (error) {
       reportError(error);
       store.setState({ status: 'failed' });
@@ -176,6 +163,9 @@ export function createListsStore({
     store.setState({ isSyncing: true });
     try {
       await syncRecords({ api, getRecords: () => records, saveRecords });
+      if (!store.getState().hasSynced) {
+        await recordStorage.writeSyncMarker().catch(onStorageError);
+      }
       store.setState({ isSyncing: false, hasSynced: true, syncError: null });
     } catch (syncError) {
       store.setState({ isSyncing: false, syncError });

@@ -11,6 +11,7 @@ import { createExploreStore, type ExploreStore } from './exploreStore';
 import { createListsStore, type ListsStore } from './listsStore';
 import { createLocationStore, type LocationStore } from './locationStore';
 import { createRecentSearchesStore, type RecentSearchesStore } from './recentSearchesStore';
+import { createSavedPlacesStore, type SavedPlacesStore } from './savedPlacesStore';
 import { hasUsageConsent, type Services } from './services';
 import { createUserStorage } from './storage';
 
@@ -26,6 +27,7 @@ export interface UserServices {
   listsStore: ListsStore;
   locationStore: LocationStore;
   recentSearchesStore: RecentSearchesStore;
+  savedPlacesStore: SavedPlacesStore;
   /** By place id, the review that the user was writing when the session expired. */
   reviewDrafts: Map<string, ReviewFields>;
   /** Sends a usage event if the user consents. Events are never stored or retried. */
@@ -42,15 +44,7 @@ export function createUserServices(services: Services, userId: string): UserServ
 
   const { reportError } = platform.crashReporter;
   const catalogueStore = createCatalogueStore({ api, storage, reportError, onStorageError });
-  const listsStore = createListsStore({
-    api,
-    storage,
-    catalogueStore,
-    prefetchPhotos: (paths) =>
-      platform.imageCache.prefetch(paths.map((path) => platform.config.apiUrl + path)),
-    reportError,
-    onStorageError,
-  });
+  const listsStore = createListsStore({ api, storage, reportError, onStorageError });
 
   return {
     userId,
@@ -68,6 +62,13 @@ export function createUserServices(services: Services, userId: string): UserServ
     listsStore,
     locationStore: createLocationStore({ location: platform.location }),
     recentSearchesStore: createRecentSearchesStore({ storage, onStorageError }),
+    savedPlacesStore: createSavedPlacesStore({
+      platform,
+      storage,
+      catalogueStore,
+      listsStore,
+      onStorageError,
+    }),
     reviewDrafts: new Map(),
 
     trackUsage(name) {

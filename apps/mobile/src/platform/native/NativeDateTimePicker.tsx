@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import type { DateTimePickerProps } from '../dateTimePicker';
@@ -32,7 +32,7 @@ function AndroidPickerDialog({ mode, value, onChange, onClose }: DateTimePickerP
   return null;
 }
 
-export function NativeDateTimePicker(props: DateTimePickerProps) {
+export function NativeDateTimePicker(props: DateTimePickerProps): ReactElement {
   if (Platform.OS === 'android') {
     return <AndroidPickerDialog {...props} />;
   }

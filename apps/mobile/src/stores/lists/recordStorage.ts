@@ -9,6 +9,7 @@ export type ListRecords = ReadonlyMap<string, ListRecord>;
 // One key per list keeps each value far below Android's read limit, and each write small.
 const KEY_PREFIX = 'lists/';
 const UNREADABLE_KEY_PREFIX = 'unreadable/';
+const SYNC_MARKER_KEY = 'listsSynced';
 const FORMAT_VERSION = 1;
 
 const timestamp = v.pipe(v.string(), v.isoTimestamp());
@@ -65,6 +66,9 @@ interface RecordStorage {
   readRecords(): Promise<ListRecords>;
   /** Writes the records that changed since they were last read or written. */
   writeRecords(records: ListRecords): Promise<void>;
+  /** The marker tells an account without lists from one whose lists were never fetched. */
+  hasSyncMarker(): Promise<boolean>;
+  writeSyncMarker(): Promise<void>;
 }
 
 export function createRecordStorage(
@@ -95,6 +99,9 @@ export function createRecordStorage(
   }
 
   return {
+    hasSyncMarker: async () => (await storage.getItem(SYNC_MARKER_KEY)) !== null,
+    writeSyncMarker: () => writeStoredValue(storage, SYNC_MARKER_KEY, { version: FORMAT_VERSION }),
+
     async readRecords() {
       const keys = await storage.getAllKeys();
       await Promise.all(keys.filter((key) => key.startsWith(KEY_PREFIX)).map(readRecord));

@@ -1,0 +1,82 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { Schemas, Session } from '../../apps/mobile/src/api/types';
+import { TEST_STACK } from '../../dev/stack/addresses';
+import { openTab } from './app';
+
+const DRAG_STEP_COUNT = 12;
+const DRAG_STEP_MS = 30;
+
+interface ListFixture {
+  name: string;
+  placeIds: string[];
+  departureAt?: string;
+  deletedAt?: string;
+}
+
+/** Writes lists straight to the server. The first one is the newest. */
+export async function putLists({ session }: { session: Session }, fixtures: ListFixture[]) {
+  const lists = fixtures.map(({ placeIds, ...fields }, index): Schemas['TripListWrite'] => ({
+    ...fields,
+    id: `list-${index}`,
+    items: placeIds.map((placeId, position) => ({ placeId, position })),
+    updatedAt: new Date(Date.now() - index * 1000).toISOString(),
+  }));
+
+  const response = await fetch(`${TEST_STACK.apiUrl}/lists`, {
+    method: 'PUT',
+    headers: {
+      Authorization: `Bearer ${session.sessionToken}`,
+      'Content-Type': 'application/json',
+    },
+    body: JSON.stringify({ lists }),
+  });
+  expect(await response.json()).toMatchObject({ rejectedLists: [] });
+}
+
+export function getListCard(page: Page, name: string) {
+  return page.getByRole('button', { name: new RegExp(`^${name}, `) });
+}
+
+export async function openList(page: Page, name: string) {
+  await openTab(page, 'Lists');
+  await getListCard(page, name).click();
+  await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+}
+
+export async function expectStops(page: Page, placeNames: string[]) {
+  await expect(page.getByTestId('stop')).toHaveText(placeNames.map((name) => new RegExp(name)));
+}
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+/** Moves one finger from `from` to `to`, and returns a function that lifts it. */
+export async function startTouchDrag(page: Page, from: Point, to: Point) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [from] });
+  await page.waitForTimeout(10 * DRAG_STEP_MS);
+
+  for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
+    const fraction = step / DRAG_STEP_COUNT;
+    const point = {
+      x: from.x + (to.x - from.x) * fraction,
+      y: from.y + (to.y - from.y) * fraction,
+    };
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+    await page.waitForTimeout(DRAG_STEP_MS);
+  }
+
+  return () => devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+export async function getDragHandleCenter(page: Page, placeId: string): Promise<Point> {
+  const handle = page.getByTestId(`drag-handle-${placeId}`);
+  // A trial click waits until the sheet has stopped moving.
+  await handle.click({ trial: true });
+  const box = (await handle.boundingBox())!;
+
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}

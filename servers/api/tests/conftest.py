@@ -1,5 +1,6 @@
 """Shared fixtures. Each run creates a database of its own on the server at DATABASE_URL."""
 
+import asyncio
 import os
 import uuid
 
@@ -8,14 +9,18 @@ import psycopg
 import pytest
 from psycopg import sql
 from sqlalchemy import make_url
+from typer.testing import CliRunner
 
+from smultron import cli
 from smultron.accounts.models import User
 from smultron.app import create_app
 from smultron.auth.passwords import hash_password
 from smultron.auth.sessions import start_session
-from smultron.core.database import get_engine, open_session
+from smultron.core.database import Base, get_engine, open_session
 from smultron.core.migrations import upgrade_database
 from smultron.core.settings import Settings, get_settings
+from smultron.mail.delivery import send_due_mails
+from tests.support.mailbox import Mailbox
 from tests.support.settings import PASSWORD, PUBLIC_URL, TEST_ENVIRONMENT
 
 # Without DATABASE_URL, libpq's defaults and the PG* variables select the server.
@@ -73,27 +78,17 @@ def sql_connection(migrated_database):
         yield connection
 
 
-def list_tables(connection, *, has_rows):
-    rows = connection.execute("SELECT tablename FROM pg_tables WHERE schemaname = 'public'")
-    query = sql.SQL("SELECT EXISTS (SELECT FROM {})")
-    return [
-        name
-        for (name,) in rows.fetchall()
-        if connection.execute(query.format(sql.Identifier(name))).fetchone()[0] == has_rows
-    ]
-
-
-@pytest.fixture(scope="session")
-def initially_empty_tables(sql_connection):
-    return list_tables(sql_connection, has_rows=False)
-
-
 @pytest.fixture
-def database(migrated_database, sql_connection, initially_empty_tables):
-    """Return the database's URL. Afterwards, empty each table that no migration filled."""
+def database(migrated_database, sql_connection):
+    """Return the database's URL, and empty its tables afterwards."""
     yield migrated_database
-    tables = sql.SQL(", ").join(map(sql.Identifier, initially_empty_tables))
-    sql_connection.execute(sql.SQL("TRUNCATE {} CASCADE").format(tables))
+    statements = [
+        f"DELETE FROM {table.name}"
+        for table in reversed(Base.metadata.sorted_tables)
+        if table.name != "catalogue_version"
+    ]
+    # TRUNCATE is far slower. The second pass removes the tombstones that the first one wrote.
+    sql_connection.execute(";".join(statements * 2))
 
 
 @pytest.fixture
@@ -183,3 +178,45 @@ async def user(create_user):
 async def client(sign_in, user):
     """A client that is signed in as `user`."""
     return await sign_in(user)
+
+
+@pytest.fixture
+def mailbox(override_settings):
+    with Mailbox() as smtp_server:
+        override_settings(smtp_port=smtp_server.port)
+        yield smtp_server
+
+
+@pytest.fixture
+def deliver_mail(database, mailbox):
+    """Return a function that does the work of Celery's sweep."""
+
+    async def deliver():
+        async with open_session() as session:
+            await send_due_mails(session)
+
+    return deliver
+
+
+@pytest.fixture
+def request_code(anonymous_client, deliver_mail, mailbox):
+    """Return a function that posts to a route that sends a link, and returns the link's code."""
+
+    async def request(path, **body):
+        response = await anonymous_client.post(path, json=body)
+        assert response.status_code == 202
+        await deliver_mail()
+        return mailbox.get_last_code()
+
+    return request
+
+
+@pytest.fixture
+def run_command(database):
+    """Return a function that runs the `smultron` command line."""
+
+    async def run(*arguments, stdin=None):
+        # Commands start an event loop, so they need a thread of their own.
+        return await asyncio.to_thread(CliRunner().invoke, cli.app, arguments, input=stdin)
+
+    return run

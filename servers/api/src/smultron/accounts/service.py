@@ -12,7 +12,6 @@ from smultron.auth.passwords import hash_password, verify_password
 from smultron.core.errors import ApiError
 from smultron.core.rate_limits import RateLimit, delete_counters, enforce_rate_limit
 from smultron.mail import outbox
-from smultron.places.versions import lock_catalogue
 
 PASSWORD_CHANGES_PER_USER = RateLimit("password_changes_per_user", 10, timedelta(minutes=15))
 
@@ -62,8 +61,6 @@ async def change_password(
 
 async def delete_user(db_session: AsyncSession, user: User) -> None:
     """Delete the user. Foreign keys cascade to their sessions, lists and reviews."""
-    # The cascade changes ratings. A review write locks the catalogue before the user's row too.
-    await lock_catalogue(db_session)
     await outbox.delete_mails(db_session, user.email)
     await links.delete_codes(db_session, user.email)
     await delete_counters(db_session, [user.email, str(user.id)])

@@ -59,7 +59,7 @@ class Settings(BaseSettings):
 
     database_url: DatabaseUrl = Field(validation_alias="DATABASE_URL", repr=False)
     database_pool_size: int = Field(default=10, ge=1)
-    broker_url: str | None = None
+    broker_url: str | None = Field(default=None, pattern=r"^[a-z+]+://", repr=False)
 
     secret_key: SecretStr = Field(min_length=32)
     public_url: BaseUrl

@@ -48,13 +48,13 @@ class Subscription:
 
 class Hub:
     def __init__(self) -> None:
-        self.is_listening = asyncio.Event()
+        self.is_listening = False
         self._subscriptions_by_user: dict[str, set[Subscription]] = {}
 
     @contextmanager
     def subscribe(self, user_id: str, session_id: str) -> Iterator[Subscription]:
         subscription = Subscription(user_id, session_id)
-        if not self.is_listening.is_set():
+        if not self.is_listening:
             subscription.close(status.WS_1013_TRY_AGAIN_LATER)
 
         user_subscriptions = self._subscriptions_by_user.setdefault(user_id, set())
@@ -90,7 +90,7 @@ class Hub:
 
     def suspend(self) -> None:
         """Close all connections because events are being missed. Clients reconnect and sync."""
-        self.is_listening.clear()
+        self.is_listening = False
         for subscription in self._list_subscriptions():
             subscription.close(status.WS_1012_SERVICE_RESTART)
 

@@ -43,6 +43,6 @@ async def _listen_until_disconnected(hub: Hub) -> None:
         url, autocommit=True, application_name="smultron-realtime", **CONNECTION_OPTIONS
     ) as connection:
         await connection.execute("LISTEN smultron_events")
-        hub.is_listening.set()
+        hub.is_listening = True
         async for notification in connection.notifies():
             hub.dispatch_event(notification.payload)

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { CategoryFilterSheet } from '../../components/CategoryFilterSheet';
 import { useExplore, useLocation } from '../../hooks/useExplore';
 import { usePlatform } from '../../hooks/useServices';
 import { useTheme } from '../../theme';
-import { CategoryFilterSheet } from './components/CategoryFilterSheet';
 import { CenterMarker } from './components/CenterMarker';
 import { LocateButton } from './components/LocateButton';
 import { MapControls } from './components/MapControls';

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '../../../api/types';
 import { Divider } from '../../../components/Divider';
+import { ListSummary } from '../../../components/ListSummary';
 import { PlaceRow } from '../../../components/PlaceRow';
 import { useExplore } from '../../../hooks/useExplore';
 import { useUserServices } from '../../../hooks/useServices';
@@ -13,7 +14,6 @@ import { spacing } from '../../../theme';
 import { useTabContent, type PlaceEntry } from '../hooks/useTabContent';
 import { EmptyPlaceList } from './EmptyPlaceList';
 import { ListNotices } from './ListNotices';
-import { ListSummary } from './ListSummary';
 
 /** Lets the last row scroll clear of the "Show map" button. */
 const END_CLEARANCE = 64;
@@ -78,10 +78,12 @@ export const PlaceList = memo(function PlaceList({
         overrideProps={refreshProps}
         ItemSeparatorComponent={RowDivider}
         ListHeaderComponent={
-          <>
-            {entries.length > 0 && <ListSummary summary={summary} onFilterPress={onFilterPress} />}
-            {entries.length > 0 && <ListNotices />}
-          </>
+          entries.length > 0 ? (
+            <>
+              <ListSummary summary={summary} onFilterPress={onFilterPress} />
+              <ListNotices />
+            </>
+          ) : null
         }
         ListEmptyComponent={EmptyPlaceList}
         contentContainerStyle={{ paddingBottom: tabBarHeight + END_CLEARANCE }}

@@ -4,49 +4,52 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 
-import type { Category } from '../../../api/types';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Icon } from '../../../components/Icon';
-import { Sheet } from '../../../components/Sheet';
-import { Touchable } from '../../../components/Touchable';
+import type { Category, Place } from '../api/types';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Sheet } from './Sheet';
+import { Touchable } from './Touchable';
 import {
   CATEGORIES,
   countPlacesByCategory,
   filterPlaces,
   toggleCategory,
-} from '../../../domain/placeFilters';
-import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
-import { useExplore } from '../../../hooks/useExplore';
-import { useCatalogue, useUserServices } from '../../../hooks/useServices';
-import { PIN_IMAGES } from '../../../platform/mapRendering/pinImages';
-import { PIN_IMAGE_SIZE } from '../../../platform/mapRendering/pinImageSize';
-import { createThemedStyles, radii, spacing } from '../../../theme';
+} from '../domain/placeFilters';
+import { useCurrentMinute } from '../hooks/useCurrentMinute';
+import { useExplore } from '../hooks/useExplore';
+import { useCatalogue, useUserServices } from '../hooks/useServices';
+import { PIN_IMAGES } from '../platform/mapRendering/pinImages';
+import { PIN_IMAGE_SIZE } from '../platform/mapRendering/pinImageSize';
+import { createThemedStyles, radii, spacing } from '../theme';
 
 interface CategoryFilterSheetProps {
   isVisible: boolean;
+  /** The unfiltered places to count. Defaults to the whole catalogue. */
+  places?: readonly Place[];
   onClose: () => void;
 }
 
 /** Filters by category. Its rows show the map's pins, so it is also the legend. */
 export function CategoryFilterSheet({
   isVisible,
+  places,
   onClose,
 }: CategoryFilterSheetProps): ReactElement {
   const { t } = useTranslation('map');
+  const allPlaces = useCatalogue((state) => state.places);
 
   return (
     <Sheet isVisible={isVisible} title={t('categoryFilter.title')} onClose={onClose}>
-      <CategoryFilter onDone={onClose} />
+      <CategoryFilter places={places ?? allPlaces} onDone={onClose} />
     </Sheet>
   );
 }
 
-function CategoryFilter({ onDone }: { onDone: () => void }) {
+function CategoryFilter({ places, onDone }: { places: readonly Place[]; onDone: () => void }) {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const { trackUsage } = useUserServices();
-  const places = useCatalogue((state) => state.places);
   const filters = useExplore((state) => state.filters);
   const setFilters = useExplore((state) => state.setFilters);
   const now = useCurrentMinute();

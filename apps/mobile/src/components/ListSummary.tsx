@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Touchable } from '../../../components/Touchable';
-import { useExplore } from '../../../hooks/useExplore';
-import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+import { useExplore } from '../hooks/useExplore';
+import { MIN_TOUCH_SIZE, spacing } from '../theme';
 
 interface ListSummaryProps {
   summary: string;

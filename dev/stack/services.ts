@@ -2,7 +2,7 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { LOOPBACK_ADDRESS, METRO_PORT, type Stack } from './addresses';
+import { DEV_STACK, LOOPBACK_ADDRESS, METRO_PORT, TEST_STACK, type Stack } from './addresses';
 import { TEST_PREVIEW_DIRECTORY } from './buildTestPreview';
 import { waitForUrl } from './network';
 import {
@@ -81,33 +81,50 @@ export async function startBackend(supervisor: Supervisor, stack: Stack): Promis
   await Promise.all([waitForUrl(`${stack.apiUrl}/health`), waitForUrl(stack.mailboxUrl)]);
 }
 
-export async function startPreview(supervisor: Supervisor, stack: Stack): Promise<void> {
-  // Tests use a production build, which loads faster and does not reload when a file changes.
-  const isTestStack = stack.mode === 'test';
-  if (isTestStack) {
-    mkdirSync(TEST_PREVIEW_DIRECTORY, { recursive: true });
-    writeFileSync(path.join(TEST_PREVIEW_DIRECTORY, 'index.html'), 'Not built yet.');
-  }
-
+export async function startDevPreview(supervisor: Supervisor): Promise<void> {
   supervisor.startService('preview', {
     ...buildNodeCommand('vite', [
-      ...(isTestStack ? ['preview', `--outDir=${TEST_PREVIEW_DIRECTORY}`] : []),
       '--config=dev/preview/vite.config.mts',
       `--host=${LOOPBACK_ADDRESS}`,
-      `--port=${stack.ports.preview}`,
+      `--port=${DEV_STACK.ports.preview}`,
       '--strictPort',
       '--logLevel=warn',
     ]),
-    env: { ...process.env, SMULTRON_API_URL: stack.apiUrl, SMULTRON_MAILBOX_URL: stack.mailboxUrl },
+    env: {
+      ...process.env,
+      SMULTRON_API_URL: DEV_STACK.apiUrl,
+      SMULTRON_MAILBOX_URL: DEV_STACK.mailboxUrl,
+    },
   });
 
-  await waitForUrl(stack.previewUrl);
+  await waitForUrl(DEV_STACK.previewUrl);
+}
+
+/** Tests use a production build, which loads faster and does not reload when a file changes. */
+export async function startTestPreview(supervisor: Supervisor): Promise<void> {
+  mkdirSync(TEST_PREVIEW_DIRECTORY, { recursive: true });
+  writeFileSync(path.join(TEST_PREVIEW_DIRECTORY, 'index.html'), 'Not built yet.');
+
+  supervisor.startService('preview', {
+    program: process.execPath,
+    args: ['--import=tsx', path.join(__dirname, 'serveTestPreview.ts')],
+    cwd: ROOT_DIRECTORY,
+  });
+
+  await waitForUrl(TEST_STACK.previewUrl);
 }
 
 export async function startMetro(supervisor: Supervisor): Promise<void> {
+  const lanHost = getLanHost(DEV_STACK);
+
   supervisor.startService('metro', {
     ...buildNodeCommand('react-native', ['start', `--port=${METRO_PORT}`, '--no-interactive']),
     cwd: path.join(ROOT_DIRECTORY, 'apps/mobile'),
+    // Without SMULTRON_API_URL, a debug build uses port 8000 on the emulator's host.
+    env: {
+      ...process.env,
+      ...(lanHost && { SMULTRON_API_URL: `http://${lanHost}:${DEV_STACK.ports.api}` }),
+    },
   });
 
   await waitForUrl(`http://localhost:${METRO_PORT}/status`);

@@ -2,7 +2,7 @@
 import accounts from '../accounts.json';
 import { DEV_STACK, METRO_PORT } from './addresses';
 import { assertPortsAreFree } from './network';
-import { startBackend, startMetro, startPreview } from './services';
+import { startBackend, startDevPreview, startMetro } from './services';
 import { Supervisor } from './supervisor';
 
 function formatLogin(isEditor: boolean): string {
@@ -13,7 +13,7 @@ function formatLogin(isEditor: boolean): string {
 async function startDevStack(supervisor: Supervisor): Promise<void> {
   await assertPortsAreFree({ ...DEV_STACK.ports, metro: METRO_PORT });
   await startBackend(supervisor, DEV_STACK);
-  await Promise.all([startPreview(supervisor, DEV_STACK), startMetro(supervisor)]);
+  await Promise.all([startDevPreview(supervisor), startMetro(supervisor)]);
 
   console.log(`
 Smultron is running. Ctrl-C stops it.

@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 
 import { TEST_STACK } from './addresses';
 import { assertPortsAreFree } from './network';
-import { startBackend, startPreview } from './services';
+import { startBackend, startTestPreview } from './services';
 import { Supervisor } from './supervisor';
 
 async function startTestStack(supervisor: Supervisor): Promise<void> {
@@ -18,7 +18,7 @@ async function startTestStack(supervisor: Supervisor): Promise<void> {
   await startBackend(supervisor, TEST_STACK);
   // Playwright waits for the preview, so it starts last.
   if (!values['no-preview']) {
-    await startPreview(supervisor, TEST_STACK);
+    await startTestPreview(supervisor);
   }
   console.log(`The test stack is running. API: ${TEST_STACK.apiUrl}`);
 

@@ -18,8 +18,8 @@ import { useList } from '../../hooks/useLists';
 import { useTrip } from '../../hooks/useTrip';
 import type { MainScreenProps } from '../../navigation/types';
 import { createThemedStyles, radii, spacing } from '../../theme';
-import { CategoryFilterSheet } from '../Map/components/CategoryFilterSheet';
-import { ListSummary } from '../Map/components/ListSummary';
+import { CategoryFilterSheet } from '../../components/CategoryFilterSheet';
+import { ListSummary } from '../../components/ListSummary';
 import { DetourRow } from './DetourRow';
 import { NoDetoursMessage } from './NoDetoursMessage';
 import { useDetours } from './useDetours';
@@ -78,6 +78,7 @@ function AlongTheWay({ list }: { list: TripList }): ReactElement {
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
       />
       <CategoryFilterSheet
+        places={reachablePlaces}
         isVisible={isCategorySheetVisible}
         onClose={() => setIsCategorySheetVisible(false)}
       />

@@ -1,0 +1,134 @@
+import { expect, test } from '@playwright/test';
+
+import type { Schemas } from '../apps/mobile/src/api/types';
+import { EARTH_RADIUS_KM, RADIANS_PER_DEGREE } from '../apps/mobile/src/domain/geo';
+import { createTestAccount } from '../dev/stack/testAccounts';
+import { launchSignedIn, openLink, openTab, readDeviceLog, setAirplaneMode } from './support/app';
+import {
+  expectStops,
+  getDragHandleCenter,
+  getListCard,
+  openList,
+  putLists,
+  startTouchDrag,
+} from './support/lists';
+
+const SUMMER = { name: 'Summer', placeIds: ['pataholm', 'figeholm', 'vickleby'] };
+
+test('acceptance check 6: a place saved to a new list shows on the Lists tab', async ({ page }) => {
+  await launchSignedIn(page, await createTestAccount());
+  await openLink(page, 'smultron://places/vickleby');
+
+  await page.getByRole('button', { name: 'Save to list' }).click();
+  await page.getByRole('textbox', { name: 'List name' }).fill('Summer');
+  await page.getByRole('button', { name: 'Create and save' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openTab(page, 'Lists');
+
+  await expect(getListCard(page, 'Summer')).toHaveAccessibleName('Summer, 1 place');
+});
+
+test('acceptance check 7: a dragged order survives a restart, with new legs', async ({ page }) => {
+  const account = await createTestAccount();
+  await putLists(account, [SUMMER]);
+  await launchSignedIn(page, account);
+  await openList(page, 'Summer');
+  const legs = page.getByText(/^\d+ km · approx/);
+  await expect(legs).toHaveText(['67 km · approx. 58 min', '113 km · approx. 98 min']);
+
+  const lastHandle = await getDragHandleCenter(page, 'vickleby');
+  const firstHandle = await getDragHandleCenter(page, 'pataholm');
+  const drop = await startTouchDrag(page, lastHandle, { ...firstHandle, y: firstHandle.y - 20 });
+  await drop();
+  await expectStops(page, ['Vickleby', 'Pataholm', 'Figeholm']);
+  expect((await readDeviceLog(page)).haptics).toContain('impact');
+
+  await page.reload();
+  await openList(page, 'Summer');
+
+  await expectStops(page, ['Vickleby', 'Pataholm', 'Figeholm']);
+  await expect(legs).toHaveText(['47 km · approx. 41 min', '67 km · approx. 58 min']);
+});
+
+test('acceptance check 8: places 70 km apart read 91 km and about 78 min', async ({ page }) => {
+  // No two catalogue places are exactly 70 km apart, so two are moved in the response.
+  const latitudes: Record<string, number> = {
+    pataholm: 56,
+    figeholm: 56 + 70 / EARTH_RADIUS_KM / RADIANS_PER_DEGREE,
+  };
+  await page.route(/\/places(\?|$)/, async (route) => {
+    const response = await route.fetch();
+    const changes: Schemas['CatalogueChanges'] = await response.json();
+    const places = changes.places.map((place) =>
+      place.id in latitudes ? { ...place, lat: latitudes[place.id], lon: 15 } : place,
+    );
+    await route.fulfill({ response, json: { ...changes, places } });
+  });
+  const account = await createTestAccount();
+  await putLists(account, [{ name: 'Summer', placeIds: Object.keys(latitudes) }]);
+  await launchSignedIn(page, account);
+
+  await openList(page, 'Summer');
+
+  await expect(page.getByText('91 km · approx. 78 min')).toBeVisible();
+});
+
+test('a swiped stop is removed, and returns on undo', async ({ page }) => {
+  const account = await createTestAccount();
+  await putLists(account, [SUMMER]);
+  await launchSignedIn(page, account);
+  await openList(page, 'Summer');
+
+  const { y } = await getDragHandleCenter(page, 'pataholm');
+  const release = await startTouchDrag(page, { x: 280, y }, { x: 140, y });
+  await release();
+  await page.getByText('Remove', { exact: true }).first().click();
+  await expectStops(page, ['Figeholm', 'Vickleby']);
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await expectStops(page, ['Pataholm', 'Figeholm', 'Vickleby']);
+});
+
+test('two phones converge after offline edits, a restart, a lost response and a slow clock', async ({
+  page: firstPhone,
+  browser,
+}) => {
+  const account = await createTestAccount();
+  await putLists(account, [SUMMER]);
+  const secondPhone = await browser.newPage();
+  await secondPhone.clock.install({ time: Date.now() - 86_400_000 });
+
+  for (const [phone, placeId] of [
+    [firstPhone, 'byxelkrok'],
+    [secondPhone, 'trollskogen'],
+  ] as const) {
+    await launchSignedIn(phone, account);
+    await openList(phone, 'Summer');
+    await expectStops(phone, ['Pataholm', 'Figeholm', 'Vickleby']);
+    await setAirplaneMode(phone, true);
+    await openLink(phone, `smultron://places/${placeId}`);
+    await phone.getByRole('button', { name: 'Save to list' }).click();
+    await phone.getByRole('checkbox', { name: 'Summer' }).click();
+    await phone.reload();
+    await openList(phone, 'Summer');
+  }
+  await secondPhone.getByTestId('stop').first().click();
+  await secondPhone.getByRole('button', { name: 'Remove from list' }).click();
+
+  const lostResponse = firstPhone.waitForEvent(
+    'requestfailed',
+    (request) => request.method() === 'PUT',
+  );
+  await firstPhone.route('**/lists', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await setAirplaneMode(firstPhone, false);
+  await lostResponse;
+  await setAirplaneMode(secondPhone, false);
+
+  for (const phone of [firstPhone, secondPhone]) {
+    await expectStops(phone, ['Figeholm', 'Vickleby', 'Byxelkrok', 'Trollskogen']);
+    await expect(phone.getByText(/sync/)).toHaveCount(0);
+  }
+  await secondPhone.close();
+});

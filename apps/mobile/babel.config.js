@@ -1,10 +1,10 @@
+const { INLINED_SETTING_NAMES } = require('./buildSettings');
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    [
-      'transform-inline-environment-variables',
-      { include: ['SMULTRON_API_URL', 'SMULTRON_MAPBOX_TOKEN', 'SMULTRON_SENTRY_DSN'] },
-    ],
+    ['transform-inline-environment-variables', { include: INLINED_SETTING_NAMES }],
+    // Must be the last plugin.
     'react-native-worklets/plugin',
   ],
 };

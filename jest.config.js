@@ -5,7 +5,7 @@ const ESM_PACKAGES = [
   '@d11',
   '@gorhom',
   '@rnmapbox',
-  '@sentry/react-native',
+  '@sentry',
   '@shopify/flash-list',
   '@fortawesome/react-native-fontawesome',
   'standard-navigation',

@@ -119,6 +119,7 @@ export function createFakeDevice(options: FakeDeviceOptions): FakeDevice {
       sharing: {
         shareText: async (text) => void log.sharedTexts.push(text),
         shareFile: async (file) => void log.sharedFiles.push(file),
+        deleteSharedFiles: async () => void log.sharedFiles.splice(0),
       },
       imageCache: {
         prefetch: (urls) => log.prefetchedUrls.push(...urls),

@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useId, useRef, useState, type ReactElement } from 'react';
 
 import { SHEET_ANIMATION, SheetPanel, type SheetPanelProps } from './SheetPanel';
 
@@ -12,6 +12,7 @@ interface SheetProps extends Omit<SheetPanelProps, 'isClosing'> {
  * and they receive the root navigation object, not the screen's.
  */
 export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactElement | null {
+  const sheetId = useId();
   const [phase, setPhase] = useState<'open' | 'closing' | 'closed'>('closed');
   const [openCount, setOpenCount] = useState(0);
   // The panel keeps its last content while it slides out.
@@ -46,7 +47,7 @@ export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactElement | 
   return (
     <Portal>
       <SheetPanel
-        key={openCount}
+        key={`${sheetId}-${openCount}`}
         {...(isVisible ? panelProps : lastVisibleProps.current)}
         isClosing={!isVisible}
       />

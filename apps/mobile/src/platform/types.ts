@@ -75,10 +75,12 @@ export interface SharedFile {
   content: string;
 }
 
-/** Both methods resolve when the user dismisses the share sheet. */
+/** Sharing also resolves when the user dismisses the share sheet. */
 export interface Sharing {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the copies that shareFile leaves in the cache directory. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 export interface ImageCache {

@@ -47,10 +47,15 @@ export function createAccountActions(
     finishPasswordReset();
   }
 
+  async function signOut(): Promise<void> {
+    await Promise.all([endSession(), userStorage.erase(), platform.sharing.deleteSharedFiles()]);
+  }
+
   return {
     sync: coalesceCalls(() => syncAccount().catch(ignoreRequestError)),
     changeDisplayName,
     changePassword,
+    signOut,
 
     async completeProfile({ displayName, newPassword }) {
       // The name goes first because it can be sent again; a second password needs the current one.
@@ -72,14 +77,11 @@ export function createAccountActions(
       });
     },
 
-    async signOut() {
-      await Promise.all([endSession(), userStorage.erase()]);
-    },
 
     async deleteAccount() {
       await readResponse(api.DELETE('/account'));
 
-      await Promise.all([endSession(), userStorage.erase(), platform.imageCache.clear()]);
+      await Promise.all([signOut(), platform.imageCache.clear()]);
       settingsStore.getState().reset();
 
       // Another user's unsynced edits on this phone are not this user's to delete.

@@ -55,6 +55,12 @@ async def test_reports_each_error_by_row_and_column(db_session):
     assert locations == [(2, "lat"), (3, "hours_mon"), (4, "id")]
 
 
+async def test_names_a_mistyped_id_in_a_partial_file(db_session):
+    report = await run_import(db_session, "id,popularity\nmistyped,20")
+
+    assert "No place has the id “mistyped”" in report.errors[0].message
+
+
 async def test_a_dry_run_lists_the_changed_cells(db_session):
     await create_place(db_session, "p1", popularity=10)
 

@@ -39,6 +39,8 @@ class ImportPlan:
             row = parse_row(current_cells | sheet_row.cells, self.known_photo_names)
         except InvalidRowError as error:
             for column, message in error.messages_by_column.items():
+                if current_row is None and column not in sheet_row.cells:
+                    message = f"No place has the id “{place_id}”, and a new one needs this column."
                 self.report.errors.append(sheet_row.build_problem(column, message))
             return
 

@@ -130,7 +130,7 @@ def _read_rows(
 def _check_row_structure(row: SheetRow, texts: list[str], names: list[str]) -> list[Problem]:
     if any(names[len(texts) :]) or "".join(texts[len(names) :]).strip():
         message = (
-            f"The row has {len(texts)} cells but the header has {len(names)}. Look for a missing "
+            f"The header has {len(names)} cells but this row has {len(texts)}. Look for a missing "
             "cell, an unclosed quote or a separator in unquoted text."
         )
         return [row.build_problem(None, message)]

@@ -115,7 +115,7 @@ test('a posted review appears first and counts towards the rating', async ({ pag
   await page.getByRole('textbox', { name: 'Your review' }).fill('Smultron 🍓');
   await pressButton(page, 'Post review');
 
-  await expect(page.getByRole('button', { name: /out of 5 stars, 3 reviews/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /out of 5 stars 3 reviews/ })).toBeVisible();
   await expect(page.getByText('Smultron 🍓')).toBeVisible();
 });
 

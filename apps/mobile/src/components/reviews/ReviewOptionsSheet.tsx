@@ -1,5 +1,9 @@
 import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
+import { faBullhorn } from '@fortawesome/free-solid-svg-icons/faBullhorn';
+import { faFaceAngry } from '@fortawesome/free-solid-svg-icons/faFaceAngry';
 import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
+import { faIdCard } from '@fortawesome/free-solid-svg-icons/faIdCard';
+import { faSignsPost } from '@fortawesome/free-solid-svg-icons/faSignsPost';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +11,7 @@ import { reportReview, type ReportReason, type Review } from '../../api/reviews'
 import { useSetAuthorBlocked } from '../../hooks/useBlockedAuthors';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFeedback, useUserServices } from '../../hooks/useServices';
+import type { IconDefinition } from '../Icon';
 import { ListRow } from '../ListRow';
 import { Sheet } from '../Sheet';
 
@@ -16,7 +21,12 @@ interface ReviewOptionsSheetProps {
   onClose: () => void;
 }
 
-const REPORT_REASONS: ReportReason[] = ['offensive', 'spam', 'off_topic', 'personal_data'];
+const REPORT_OPTIONS: { reason: ReportReason; icon: IconDefinition }[] = [
+  { reason: 'offensive', icon: faFaceAngry },
+  { reason: 'spam', icon: faBullhorn },
+  { reason: 'off_topic', icon: faSignsPost },
+  { reason: 'personal_data', icon: faIdCard },
+];
 
 /** Reports another user's review or blocks its author. */
 export function ReviewOptionsSheet({ review, onClose }: ReviewOptionsSheetProps): ReactElement {
@@ -71,11 +81,11 @@ export function ReviewOptionsSheet({ review, onClose }: ReviewOptionsSheetProps)
       )}
       {review &&
         isChoosingReason &&
-        REPORT_REASONS.map((reason) => (
+        REPORT_OPTIONS.map(({ reason, icon }) => (
           <ListRow
             key={reason}
             label={t(`moderation.reasons.${reason}`)}
-            hasChevron
+            icon={icon}
             onPress={() => submitReport(review.id, reason)}
           />
         ))}

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Place } from '../../../api/types';
 import { AppText } from '../../../components/AppText';
@@ -15,6 +15,7 @@ import { Section } from './Section';
 
 const NEARBY_PLACE_COUNT = 3;
 const CARD_WIDTH = 200;
+const MAX_CARD_WIDTH_RATIO = 0.8;
 
 export function NearbySection({ place }: { place: Place }): ReactElement | null {
   const { t } = useTranslation('place');
@@ -49,11 +50,15 @@ function NearbyCard({ place, distanceKm }: PlaceDistance): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
   const navigation = useNavigation();
+  const { fontScale, width } = useWindowDimensions();
 
   return (
     <Touchable
       onPress={() => navigation.dispatch(StackActions.push('PlaceDetail', { placeId: place.id }))}
-      style={styles.card}
+      style={[
+        styles.card,
+        { width: Math.min(CARD_WIDTH * fontScale, width * MAX_CARD_WIDTH_RATIO) },
+      ]}
     >
       <PlacePhoto
         category={place.category}
@@ -76,6 +81,6 @@ function NearbyCard({ place, distanceKm }: PlaceDistance): ReactElement {
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -spacing.lg },
   cards: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  card: { width: CARD_WIDTH, gap: 2 },
+  card: { gap: 2 },
   photo: { height: 132, marginBottom: 6, borderRadius: radii.md },
 });

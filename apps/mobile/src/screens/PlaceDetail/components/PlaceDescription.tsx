@@ -64,9 +64,9 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.warningSoft,
   },
   mark: { width: 20, height: 20 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tag: {
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 10,
     paddingVertical: 6,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,

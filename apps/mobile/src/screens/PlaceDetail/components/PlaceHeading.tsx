@@ -15,6 +15,9 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
 import { OpenStatusBadge } from './OpenStatusBadge';
 
+// In the large title, such a name takes three lines or breaks inside a word on a narrow phone.
+const LONG_NAME_PATTERN = /.{28}|\S{17}/;
+
 export function PlaceHeading({ place }: { place: Place }): ReactElement {
   const { t } = useTranslation(['place', 'common']);
   const { formatDecimal, formatDistance, formatInteger } = useFormatter();
@@ -23,38 +26,46 @@ export function PlaceHeading({ place }: { place: Place }): ReactElement {
   const { category, averageRating, reviewCount } = place;
 
   const distance = userPosition && formatDistance(computeDistanceKm(userPosition, place));
-  const reviewCountText = t('reviews.count', {
-    count: reviewCount,
-    formattedCount: formatInteger(reviewCount),
-  });
 
   return (
     <View style={styles.heading}>
-      <View style={styles.line}>
+      <View accessible style={[styles.line, styles.wrappingLine]}>
         <Icon icon={CATEGORY_ICONS[category]} size={13} color={category} />
-        <AppText variant="caption" color="textSecondary" style={styles.text}>
-          <AppText variant="captionStrong" color={category}>
-            {t(`common:categories.${category}`)}
-          </AppText>
-          {` · ${place.town}`}
-          {distance !== null && ` · ${t('detail.distance', { distance })}`}
+        <AppText variant="captionStrong" color={category}>
+          {t(`common:categories.${category}`)}
         </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {distance === null ? `· ${place.town}` : `· ${place.town} ·`}
+        </AppText>
+        {distance !== null && (
+          <AppText variant="caption" color="textSecondary">
+            {t('detail.distance', { distance })}
+          </AppText>
+        )}
       </View>
-      <AppText variant="largeTitle" role="heading">
+      <AppText variant={LONG_NAME_PATTERN.test(place.name) ? 'title' : 'largeTitle'} role="heading">
         {place.name}
       </AppText>
       <View style={styles.facts}>
         <OpenStatusBadge hours={place.hours} />
         {averageRating !== null && (
           <Touchable
-            aria-label={`${t('reviews.rating', { rating: formatDecimal(averageRating) })}, ${reviewCountText}`}
             onPress={() => navigation.navigate('PlaceReviews', { placeId: place.id })}
             style={[styles.line, styles.rating]}
           >
-            <Icon icon={faStar} size={14} color="star" />
-            <AppText variant="captionStrong">{formatDecimal(averageRating)}</AppText>
+            <View
+              role="img"
+              aria-label={t('reviews.rating', { rating: formatDecimal(averageRating) })}
+              style={styles.line}
+            >
+              <Icon icon={faStar} size={14} color="star" />
+              <AppText variant="captionStrong">{formatDecimal(averageRating)}</AppText>
+            </View>
             <AppText variant="caption" color="textSecondary">
-              {reviewCountText}
+              {t('reviews.count', {
+                count: reviewCount,
+                formattedCount: formatInteger(reviewCount),
+              })}
             </AppText>
           </Touchable>
         )}
@@ -64,9 +75,9 @@ export function PlaceHeading({ place }: { place: Place }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: 6 },
+  heading: { gap: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  text: { flexShrink: 1 },
+  wrappingLine: { flexWrap: 'wrap', rowGap: 0, columnGap: spacing.xs },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

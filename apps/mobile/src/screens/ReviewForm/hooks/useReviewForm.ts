@@ -75,13 +75,19 @@ export function useReviewForm(placeId: string, ownReview: Review | null): Review
     }
   }
 
-  const submitReview = handleSubmit(async ({ rating, text }) => {
+  async function sendReview({ rating, text }: ReviewFields): Promise<void> {
     setStatus('saving');
     await finishAfter(
       saveReview(api, placeId, { rating, text: text.trim() }, ownReview !== null),
       t(ownReview ? 'form.updated' : 'form.posted'),
     );
-  });
+  }
+
+  function submitReview(): Promise<void> {
+    // With the keyboard open, the rating's error and a request error can be out of view.
+    Keyboard.dismiss();
+    return handleSubmit(sendReview)();
+  }
 
   async function confirmDeletion(): Promise<void> {
     Keyboard.dismiss();

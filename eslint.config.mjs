@@ -34,7 +34,15 @@ function restrictLayer(layer, forbiddenLayers, ...otherPatterns) {
 const UI_LAYERS = ['screens', 'navigation', 'components', 'hooks'];
 
 export default defineConfig(
-  { ignores: ['servers/api/.venv', '.cache', '**/build', 'apps/mobile/{ios/Pods,vendor}', `${SOURCE}/api/schema.d.ts`] },
+  {
+    ignores: [
+      'servers/api/.venv',
+      '.cache',
+      '**/build',
+      'apps/mobile/{ios/Pods,vendor}',
+      `${SOURCE}/api/schema.d.ts`,
+    ],
+  },
   js.configs.recommended,
   typescript.configs.recommended,
   {

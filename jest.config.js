@@ -7,7 +7,6 @@ const ESM_PACKAGES = [
   '@rnmapbox',
   '@sentry',
   '@shopify/flash-list',
-  '@fortawesome/react-native-fontawesome',
   'standard-navigation',
   'uuid',
 ];

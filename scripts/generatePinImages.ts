@@ -1,7 +1,7 @@
 // Usage: npx tsx scripts/generatePinImages.ts
 // Writes a map pin for each category, with and without the gem badge. Glyphs: Font Awesome Free.
 import path from 'node:path';
-import type { IconDefinition } from '@fortawesome/fontawesome-svg-core';
+import type { IconDefinition } from '@fortawesome/free-solid-svg-icons';
 import { faGem } from '@fortawesome/free-solid-svg-icons/faGem';
 import sharp from 'sharp';
 

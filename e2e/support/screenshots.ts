@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import type axe from 'axe-core';
 
 const OUTPUT_DIRECTORY = 'screenshots';
-const SETTLE_MS = 700;
+const STABLE_LAYOUT = { minDurationMs: 600, minFrameCount: 8, timeoutMs: 15_000 };
 
 const REGULAR_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -37,6 +37,30 @@ function addLargeTextStyle(page: Page) {
   });
 }
 
+/** Counts frames as well as time, because a busy machine pauses animations for seconds. */
+function waitForStableLayout(page: Page) {
+  return page.evaluate(async ({ minDurationMs, minFrameCount, timeoutMs }) => {
+    const deadline = performance.now() + timeoutMs;
+    let stable = { layout: '', since: 0, frameCount: 0 };
+
+    while (performance.now() < deadline) {
+      await new Promise(requestAnimationFrame);
+      const layout = [...document.querySelectorAll('[dir="auto"]')]
+        .map((text) => Math.round(text.getBoundingClientRect().y))
+        .join();
+
+      if (layout !== stable.layout) {
+        stable = { layout, since: performance.now(), frameCount: 0 };
+      } else if (
+        ++stable.frameCount >= minFrameCount &&
+        performance.now() - stable.since > minDurationMs
+      ) {
+        return;
+      }
+    }
+  }, STABLE_LAYOUT);
+}
+
 async function findSeriousViolations(page: Page) {
   await page.addScriptTag({ path: require.resolve('axe-core') });
 
@@ -60,7 +84,7 @@ async function findSeriousViolations(page: Page) {
  */
 export async function captureScreenshots(page: Page, name: string) {
   async function saveScreenshot(variant: string) {
-    await page.waitForTimeout(SETTLE_MS);
+    await waitForStableLayout(page);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${variant}.png` });
   }
 

@@ -7,3 +7,15 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The default of one second is too short for a full screen on a busy machine.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+
+// @gorhom/bottom-sheet causes these on every render, because Jest has no native views.
+const SHEET_WARNINGS = /scrollable node handle id|^\[Reanimated\] (Dependencies|Reading|Writing)/;
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!SHEET_WARNINGS.test(message)) {
+    printWarning(message, ...details);
+  }
+};

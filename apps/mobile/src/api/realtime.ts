@@ -1,6 +1,5 @@
-import * as v from 'valibot';
-
 import type { Network, Socket, Unsubscribe } from '../platform/types';
+import * as v from '../treeShaken/valibot';
 
 // OpenAPI cannot describe WebSocket messages, so they are declared and validated here.
 const eventSchema = v.pipe(

@@ -1,6 +1,5 @@
-import * as v from 'valibot';
-
 import type { Keychain } from '../platform/types';
+import * as v from '../treeShaken/valibot';
 import { readResponse, type ApiClient } from './client';
 import { ApiError, ignoreRequestError } from './errors';
 import type { Transport } from './transport';

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { AccessibilityInfo, Text, type TextProps } from 'react-native';
 
 import { typography, useTheme, type ColorName, type TextVariant } from '../theme';
 
@@ -13,6 +13,20 @@ interface AppTextProps extends TextProps {
 const MAX_TITLE_SCALE = 1.4;
 const MAX_TEXT_SCALE = 2;
 
+/** React Native has no live regions for Text, so changes are announced explicitly. */
+function useLiveAnnouncement({ children, role, 'aria-live': liveness }: TextProps): void {
+  const text = liveness && typeof children === 'string' ? children : null;
+  // An alert is also announced when it first appears.
+  const announcedText = useRef(role === 'alert' ? null : text);
+
+  useEffect(() => {
+    if (text !== null && text !== announcedText.current) {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+    announcedText.current = text;
+  }, [text]);
+}
+
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -22,6 +36,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
   const isTitle = variant === 'largeTitle' || variant === 'title';
+  useLiveAnnouncement(textProps);
 
   return (
     <Text

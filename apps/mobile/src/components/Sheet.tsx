@@ -1,6 +1,7 @@
 import { Portal } from '@gorhom/portal';
 import { useEffect, useId, useRef, useState, type ReactElement } from 'react';
 
+import { useServices } from '../hooks/useServices';
 import { SHEET_ANIMATION, SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 interface SheetProps extends Omit<SheetPanelProps, 'isClosing'> {
@@ -12,6 +13,7 @@ interface SheetProps extends Omit<SheetPanelProps, 'isClosing'> {
  * and they receive the root navigation object, not the screen's.
  */
 export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactElement | null {
+  const { registerOpenSheet } = useServices().feedbackStore.getState();
   const sheetId = useId();
   const [phase, setPhase] = useState<'open' | 'closing' | 'closed'>('closed');
   const [openCount, setOpenCount] = useState(0);
@@ -30,6 +32,8 @@ export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactElement | 
       lastVisibleProps.current = panelProps;
     }
   });
+
+  useEffect(() => (isVisible ? registerOpenSheet() : undefined), [isVisible, registerOpenSheet]);
 
   useEffect(() => {
     if (phase !== 'closing') {

@@ -26,7 +26,7 @@ export function AppRoot(): ReactElement | null {
 
   return (
     <>
-      <View aria-hidden={signInLink !== null} style={styles.content}>
+      <View collapsable={false} aria-hidden={signInLink !== null} style={styles.content}>
         {user ? <UserRoot key={user.id} user={user} /> : <SignInNavigator />}
       </View>
       {signInLink && <SignInLinkScreen link={signInLink} />}

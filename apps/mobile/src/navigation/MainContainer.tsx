@@ -5,7 +5,8 @@ import {
   useNavigationContainerRef,
   type NavigationState,
 } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement, type RefObject } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ConfirmationHost } from '../components/ConfirmationHost';
@@ -42,9 +43,30 @@ export function MainContainer({ savedStateRef }: MainContainerProps): ReactEleme
       }}
     >
       <PortalProvider>
-        <MainNavigator />
+        <HiddenBehindSheets>
+          <MainNavigator />
+        </HiddenBehindSheets>
         <ConfirmationHost />
       </PortalProvider>
     </NavigationContainer>
   );
 }
+
+/** Android ignores `aria-modal`, so TalkBack would reach the screen behind an open sheet. */
+function HiddenBehindSheets({ children }: { children: ReactNode }): ReactElement {
+  const isSheetOpen = useStore(useServices().feedbackStore, (state) => state.openSheetCount > 0);
+
+  return (
+    <View
+      collapsable={false}
+      importantForAccessibility={isSheetOpen ? 'no-hide-descendants' : 'auto'}
+      style={styles.content}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

@@ -77,7 +77,6 @@ export function createAccountActions(
       });
     },
 
-
     async deleteAccount() {
       await readResponse(api.DELETE('/account'));
 

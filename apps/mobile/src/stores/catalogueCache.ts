@@ -1,7 +1,6 @@
-import * as v from 'valibot';
-
 import type { Place } from '../api/types';
 import type { KeyValueStorage } from '../platform/types';
+import * as v from '../treeShaken/valibot';
 import { readStoredValue, writeStoredValue } from './storage';
 
 export interface CachedCatalogue {

@@ -16,11 +16,14 @@ interface Confirmation {
 export interface FeedbackState {
   toast: Toast | null;
   confirmation: Confirmation | null;
+  openSheetCount: number;
   showToast(toast: Toast): void;
   dismissToast(): void;
   /** Asks the user, and resolves with true if they confirm. */
   confirm(confirmation: Confirmation): Promise<boolean>;
   answerConfirmation(isConfirmed: boolean): void;
+  /** Counts a modal sheet as open until the returned function is called. */
+  registerOpenSheet(): () => void;
 }
 
 export type FeedbackStore = StoreApi<FeedbackState>;
@@ -31,6 +34,7 @@ export function createFeedbackStore(): FeedbackStore {
   return createStore<FeedbackState>((set) => ({
     toast: null,
     confirmation: null,
+    openSheetCount: 0,
     showToast: (toast) => set({ toast }),
     dismissToast: () => set({ toast: null }),
 
@@ -41,6 +45,11 @@ export function createFeedbackStore(): FeedbackStore {
       return new Promise((resolve) => {
         resolveConfirmation = resolve;
       });
+    },
+
+    registerOpenSheet() {
+      set((state) => ({ openSheetCount: state.openSheetCount + 1 }));
+      return () => set((state) => ({ openSheetCount: state.openSheetCount - 1 }));
     },
 
     answerConfirmation(isConfirmed) {

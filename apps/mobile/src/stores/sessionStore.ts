@@ -1,9 +1,9 @@
-import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { TokenManager } from '../api/tokenManager';
 import type { Session, User } from '../api/types';
 import type { KeyValueStorage } from '../platform/types';
+import * as v from '../treeShaken/valibot';
 import { preferencesSchema } from './settingsStore';
 import { readStoredValue, writeStoredValue } from './storage';
 

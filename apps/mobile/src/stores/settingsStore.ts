@@ -1,10 +1,10 @@
-import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { User } from '../api/types';
 import { LANGUAGES } from '../domain/languages';
 import { NAVIGATION_APPS, type NavigationApp } from '../domain/navigationUrls';
 import type { KeyValueStorage } from '../platform/types';
+import * as v from '../treeShaken/valibot';
 import { readStoredValue, writeStoredValue } from './storage';
 
 const SETTINGS_KEY = 'settings';

@@ -1,6 +1,5 @@
-import * as v from 'valibot';
-
 import type { KeyValueStorage } from '../platform/types';
+import * as v from '../treeShaken/valibot';
 
 export const USER_KEY_PREFIX = 'user/';
 

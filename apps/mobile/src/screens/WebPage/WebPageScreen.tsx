@@ -33,7 +33,8 @@ export function WebPageScreen({ route }: WebPageScreenProps): ReactElement {
 
   return (
     <View style={styles.fill}>
-      <ScreenHeader title={title} />
+      {/* The loaded page has its own heading. */}
+      <ScreenHeader title={status === 'loaded' ? undefined : title} />
       {isUnavailable ? (
         <EmptyState
           icon={faWifi}
@@ -54,6 +55,7 @@ export function WebPageScreen({ route }: WebPageScreenProps): ReactElement {
           />
           {status === 'loading' && (
             <View
+              accessible
               role="progressbar"
               aria-label={t('loading')}
               style={[StyleSheet.absoluteFill, styles.skeleton]}

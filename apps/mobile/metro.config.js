@@ -12,6 +12,7 @@ const config = mergeConfig(defaultConfig, {
   // Metro's cache ignores the environment, and would keep serving previously inlined values.
   cacheVersion: JSON.stringify(INLINED_SETTING_NAMES.map((name) => process.env[name])),
   transformer: {
+    babelTransformerPath: require.resolve('./metro.transformer'),
     // Metro calls this once for each bundle, before it transforms any file.
     getTransformOptions(entryPoints, options, getDependencies) {
       if (!options.dev) {
@@ -22,6 +23,6 @@ const config = mergeConfig(defaultConfig, {
   },
 });
 
-// Adds the debug ids that match a report to its source map, and omits Sentry's web-only packages.
+// Adds the debug ids that match a report to its source map.
 // An options file would start Sentry before the user's consent is known.
 module.exports = withSentryConfig(config, { optionsFile: false });

@@ -36,7 +36,6 @@ export function NativeWebView(props: WebViewProps): ReactElement {
       incognito
       allowsLinkPreview={false}
       contentInsetAdjustmentBehavior="automatic"
-      decelerationRate={0.998}
       onLoad={onLoad}
       onError={onError}
       onHttpError={onError}

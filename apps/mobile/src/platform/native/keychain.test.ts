@@ -1,26 +1,19 @@
+import { setGenericPassword } from 'react-native-keychain';
+
 import { keychain } from './keychain';
 
 const mockEntries = new Map();
-const mockNativeModule = {
-  setGenericPasswordForOptions: jest.fn(async (options, username, password) => {
+
+jest.mock('react-native-keychain', () => ({
+  ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },
+  STORAGE_TYPE: { AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth' },
+  getGenericPassword: async ({ service }) => mockEntries.get(service) ?? false,
+  resetGenericPassword: async ({ service }) => mockEntries.delete(service),
+  setGenericPassword: jest.fn(async (username, password, options) => {
     mockEntries.set(options.service, { username, password, options });
     return { service: options.service };
   }),
-};
-
-// Only the native module is replaced, so the library's own option handling runs.
-jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
-  const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
-  const nativeModule = {
-    setGenericPasswordForOptions: (...args) =>
-      mockNativeModule.setGenericPasswordForOptions(...args),
-    getGenericPasswordForOptions: async ({ service }) => mockEntries.get(service) ?? false,
-    resetGenericPasswordForOptions: async ({ service }) => mockEntries.delete(service),
-  };
-  const getModule = (name) => (name.includes('Keychain') ? nativeModule : registry.get(name));
-
-  return { get: getModule, getEnforcing: getModule };
-});
+}));
 
 afterEach(() => mockEntries.clear());
 
@@ -53,7 +46,7 @@ describe('keychain', () => {
   });
 
   it('rejects when the keychain refuses the write', async () => {
-    mockNativeModule.setGenericPasswordForOptions.mockResolvedValueOnce(false);
+    setGenericPassword.mockResolvedValueOnce(false);
 
     await expect(keychain.writeSecret('tokens')).rejects.toThrow('did not store');
   });

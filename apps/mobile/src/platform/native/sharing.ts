@@ -1,7 +1,7 @@
 import { Dirs, FileSystem } from 'react-native-file-access';
 import Share from 'react-native-share';
 
-import type { SharedFile } from '../types';
+import type { SharedFile, Sharing } from '../types';
 
 // react-native-share's Android file provider can serve any file under the cache directory.
 const SHARE_DIRECTORY = `${Dirs.CacheDir}/shared`;
@@ -36,4 +36,4 @@ async function shareFile({ fileName, mimeType, content }: SharedFile): Promise<v
   });
 }
 
-export const sharing = { shareText, shareFile, deleteSharedFiles };
+export const sharing: Sharing = { shareText, shareFile, deleteSharedFiles };

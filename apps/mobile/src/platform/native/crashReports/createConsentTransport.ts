@@ -1,4 +1,6 @@
-import { createTransport, type BaseTransportOptions, type Transport } from '@sentry/core';
+import type { BaseTransportOptions, Transport } from '@sentry/core';
+
+import { createTransport } from '../../../treeShaken/sentry';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 

@@ -2,11 +2,11 @@ import {
   captureException,
   createReactNativeRewriteFrames,
   dedupeIntegration,
-  init,
+  defaultStackParser,
+  ReactNativeClient,
   reactNativeErrorHandlersIntegration,
-} from '@sentry/react-native';
-import { Platform } from 'react-native';
-
+  setCurrentClient,
+} from '../../../treeShaken/sentry';
 import type { CrashReporter } from '../../types';
 import { createConsentTransport } from './createConsentTransport';
 import { scrubEvent } from './scrubEvent';
@@ -22,27 +22,32 @@ export function createCrashReporter({ dsn, appVersion }: CrashReporterOptions): 
   let consent: AbortController | null = null;
   let isSentryStarted = false;
 
+  // Not Sentry.init(), which bundles every default integration, including tracing and replay.
   function startSentry(): void {
-    isSentryStarted = true;
-    init({
+    const client = new ReactNativeClient({
       dsn,
       release: `app.smultron@${appVersion}`,
+      environment: __DEV__ ? 'development' : 'production',
       // The native SDKs cache reports on disk, and ignore `beforeSend` and `transport`.
       enableNative: false,
+      autoInitializeNativeSdk: false,
       enableAutoSessionTracking: false,
       sendClientReports: false,
       sendDefaultPii: false,
       maxBreadcrumbs: 0,
-      // The defaults record requests and console output.
-      defaultIntegrations: [
+      stackParser: defaultStackParser,
+      integrations: [
         reactNativeErrorHandlersIntegration(),
         createReactNativeRewriteFrames(),
         dedupeIntegration(),
       ],
-      initialScope: { contexts: { os: { name: Platform.OS, version: String(Platform.Version) } } },
       beforeSend: (event) => (consent ? scrubEvent(event) : null),
       transport: (options) => createConsentTransport(options, () => consent?.signal),
     });
+
+    setCurrentClient(client);
+    client.init();
+    isSentryStarted = true;
   }
 
   return {

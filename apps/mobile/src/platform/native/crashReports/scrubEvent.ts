@@ -1,4 +1,5 @@
 import type { ErrorEvent, Exception } from '@sentry/core';
+import { Platform } from 'react-native';
 
 // The JavaScript engine words these messages from identifiers in the code. Any other message can
 // quote a search or a review, which no pattern can recognize.
@@ -45,7 +46,7 @@ export function scrubEvent(event: ErrorEvent): ErrorEvent {
     release: event.release,
     environment: event.environment,
     debug_meta: event.debug_meta,
-    contexts: { os: event.contexts?.os },
+    contexts: { os: { name: Platform.OS, version: String(Platform.Version) } },
     exception: { values: event.exception?.values?.map(scrubException) },
   };
 }

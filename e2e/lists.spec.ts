@@ -5,6 +5,7 @@ import { EARTH_RADIUS_KM, RADIANS_PER_DEGREE } from '../apps/mobile/src/domain/g
 import { createTestAccount } from '../dev/stack/testAccounts';
 import { launchSignedIn, openLink, openTab, readDeviceLog, setAirplaneMode } from './support/app';
 import {
+  expectLegs,
   expectStops,
   getDragHandleCenter,
   getListCard,
@@ -12,6 +13,7 @@ import {
   putLists,
   startTouchDrag,
 } from './support/lists';
+import { waitForCatalogueCache } from './support/place';
 
 const SUMMER = { name: 'Summer', placeIds: ['pataholm', 'figeholm', 'vickleby'] };
 
@@ -33,8 +35,7 @@ test('acceptance check 7: a dragged order survives a restart, with new legs', as
   await putLists(account, [SUMMER]);
   await launchSignedIn(page, account);
   await openList(page, 'Summer');
-  const legs = page.getByText(/^\d+ km · approx/);
-  await expect(legs).toHaveText(['67 km · approx. 58 min', '113 km · approx. 98 min']);
+  await expectLegs(page, account, ['pataholm', 'figeholm', 'vickleby']);
 
   const lastHandle = await getDragHandleCenter(page, 'vickleby');
   const firstHandle = await getDragHandleCenter(page, 'pataholm');
@@ -47,7 +48,7 @@ test('acceptance check 7: a dragged order survives a restart, with new legs', as
   await openList(page, 'Summer');
 
   await expectStops(page, ['Vickleby', 'Pataholm', 'Figeholm']);
-  await expect(legs).toHaveText(['47 km · approx. 41 min', '67 km · approx. 58 min']);
+  await expectLegs(page, account, ['vickleby', 'pataholm', 'figeholm']);
 });
 
 test('acceptance check 8: places 70 km apart read 91 km and about 78 min', async ({ page }) => {
@@ -89,28 +90,49 @@ test('a swiped stop is removed, and returns on undo', async ({ page }) => {
   await expectStops(page, ['Pataholm', 'Figeholm', 'Vickleby']);
 });
 
+test('the stops scroll by touch', async ({ page }) => {
+  const account = await createTestAccount();
+  const placeIds = [...SUMMER.placeIds, 'byxelkrok', 'trollskogen'];
+  await putLists(account, [{ ...SUMMER, placeIds }]);
+  await launchSignedIn(page, account);
+  await openList(page, 'Summer');
+
+  const { y } = await getDragHandleCenter(page, 'figeholm');
+  const release = await startTouchDrag(page, { x: 200, y }, { x: 200, y: y - 400 });
+  await release();
+
+  await expect(page.getByText('Trollskogen')).toBeInViewport();
+});
+
 test('two phones converge after offline edits, a restart, a lost response and a slow clock', async ({
   page: firstPhone,
   browser,
 }) => {
   const account = await createTestAccount();
   await putLists(account, [SUMMER]);
+  test.slow();
   const secondPhone = await browser.newPage();
   await secondPhone.clock.install({ time: Date.now() - 86_400_000 });
 
-  for (const [phone, placeId] of [
-    [firstPhone, 'byxelkrok'],
-    [secondPhone, 'trollskogen'],
+  for (const [phone, placeName] of [
+    [firstPhone, 'Byxelkrok'],
+    [secondPhone, 'Trollskogen'],
   ] as const) {
     await launchSignedIn(phone, account);
     await openList(phone, 'Summer');
     await expectStops(phone, ['Pataholm', 'Figeholm', 'Vickleby']);
+    await waitForCatalogueCache(phone);
     await setAirplaneMode(phone, true);
-    await openLink(phone, `smultron://places/${placeId}`);
+    await openLink(phone, `smultron://places/${placeName.toLowerCase()}`);
     await phone.getByRole('button', { name: 'Save to list' }).click();
     await phone.getByRole('checkbox', { name: 'Summer' }).click();
+    await phone.getByRole('button', { name: 'Done' }).click();
+    await phone.getByRole('button', { name: 'Back' }).click();
+    await expect(phone.getByText('You’re offline. 1 change will sync later.')).toBeVisible();
+
     await phone.reload();
     await openList(phone, 'Summer');
+    await expectStops(phone, ['Pataholm', 'Figeholm', 'Vickleby', placeName]);
   }
   await secondPhone.getByTestId('stop').first().click();
   await secondPhone.getByRole('button', { name: 'Remove from list' }).click();

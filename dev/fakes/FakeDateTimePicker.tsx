@@ -9,7 +9,7 @@ const COLORS = {
   light: { text: '#111114', secondaryText: '#62626A', selectedText: '#FFFFFF' },
   dark: { text: '#FFFFFF', secondaryText: '#ABABB2', selectedText: '#04203F' },
 };
-const FONT_FAMILY = 'Inter-Medium';
+const FONT_FAMILY = 'Inter-Regular';
 
 function createRange(length: number): number[] {
   return Array.from({ length }, (_, index) => index);

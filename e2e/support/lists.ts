@@ -1,8 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { Schemas, Session } from '../../apps/mobile/src/api/types';
-import { TEST_STACK } from '../../dev/stack/addresses';
+import { readResponse } from '../../apps/mobile/src/api/client';
+import type { Schemas } from '../../apps/mobile/src/api/types';
+import { computeLegs } from '../../apps/mobile/src/domain/legs';
+import type { TestAccount } from '../../dev/stack/testAccounts';
 import { openTab } from './app';
+import { createAccountClient } from './place';
 
 const DRAG_STEP_COUNT = 12;
 const DRAG_STEP_MS = 30;
@@ -15,7 +18,7 @@ interface ListFixture {
 }
 
 /** Writes lists straight to the server. The first one is the newest. */
-export async function putLists({ session }: { session: Session }, fixtures: ListFixture[]) {
+export async function putLists(account: TestAccount, fixtures: ListFixture[]) {
   const lists = fixtures.map(({ placeIds, ...fields }, index): Schemas['TripListWrite'] => ({
     ...fields,
     id: `list-${index}`,
@@ -23,15 +26,10 @@ export async function putLists({ session }: { session: Session }, fixtures: List
     updatedAt: new Date(Date.now() - index * 1000).toISOString(),
   }));
 
-  const response = await fetch(`${TEST_STACK.apiUrl}/lists`, {
-    method: 'PUT',
-    headers: {
-      Authorization: `Bearer ${session.sessionToken}`,
-      'Content-Type': 'application/json',
-    },
-    body: JSON.stringify({ lists }),
-  });
-  expect(await response.json()).toMatchObject({ rejectedLists: [] });
+  const result = await readResponse(
+    createAccountClient(account).PUT('/lists', { body: { lists } }),
+  );
+  expect(result.rejectedLists).toEqual([]);
 }
 
 export function getListCard(page: Page, name: string) {
@@ -46,6 +44,16 @@ export async function openList(page: Page, name: string) {
 
 export async function expectStops(page: Page, placeNames: string[]) {
   await expect(page.getByTestId('stop')).toHaveText(placeNames.map((name) => new RegExp(name)));
+}
+
+/** Takes the coordinates from the catalogue. Each leg must be from 10 km to two hours long. */
+export async function expectLegs(page: Page, account: TestAccount, placeIds: string[]) {
+  const { places } = await readResponse(createAccountClient(account).GET('/places'));
+  const legs = computeLegs(placeIds.flatMap((id) => places.find((place) => place.id === id) ?? []));
+
+  await expect(page.getByText(/^\d+ km · approx/)).toHaveText(
+    legs.map(({ km, minutes }) => `${Math.round(km)} km · approx. ${minutes} min`),
+  );
 }
 
 interface Point {

@@ -171,7 +171,7 @@ describe('export', () => {
 
     expect(device.log.sharedTexts[0].split('\n')).toEqual([
       'Summer',
-      '2 places · 126 km · approx. 1 h 49 min',
+      expect.stringMatching(/^2 places · 126 km · approx\. 1\sh\s49\smin$/),
       '10 July 2027',
       '',
       '1. Växjö, Växjö',

@@ -7,6 +7,7 @@ import type { Trip } from '../domain/trip';
 import type { ArrivalStatus, StopSchedule } from '../domain/tripSchedule';
 import { useFormatter } from './useFormatter';
 
+const NO_BREAK_SPACE = '\u00A0';
 const MINUTES_PER_HOUR = 60;
 const MAX_MINUTES_ONLY_LEG = 119;
 
@@ -33,11 +34,14 @@ export function useTripText(): TripText {
   function formatDuration(totalMinutes: number): string {
     const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
     const minutes = totalMinutes % MINUTES_PER_HOUR;
+    const minutesText = t('duration.minutes', { minutes });
+    if (hours === 0) {
+      return minutesText;
+    }
 
-    return [
-      ...(hours > 0 ? [t('duration.hours', { hours })] : []),
-      ...(minutes > 0 || hours === 0 ? [t('duration.minutes', { minutes })] : []),
-    ].join(' ');
+    const hoursText = t('duration.hours', { hours });
+    const text = minutes > 0 ? `${hoursText} ${minutesText}` : hoursText;
+    return text.replace(/ /g, NO_BREAK_SPACE);
   }
 
   function describeDrive(km: number, duration: string): string {

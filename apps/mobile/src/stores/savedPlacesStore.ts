@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '../treeShaken/valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Place } from '../api/types';

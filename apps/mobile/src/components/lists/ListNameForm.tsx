@@ -1,5 +1,8 @@
+import { useBottomSheet } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import {
   getListNameLength,
@@ -22,6 +25,7 @@ interface ListNameFormProps {
   onSubmit: (name: string) => void;
 }
 
+/** The name field and its button. It must be inside a sheet. */
 export function ListNameForm({
   form,
   listId,
@@ -30,6 +34,19 @@ export function ListNameForm({
 }: ListNameFormProps): ReactElement {
   const { t } = useTranslation('lists');
   const otherLists = useLists((state) => state.lists).filter((list) => list.id !== listId);
+
+  const { animatedIndex } = useBottomSheet();
+  const focusField = () => form.setFocus('name');
+
+  // Focusing earlier would move the sheet for the keyboard while it is still sliding in.
+  useAnimatedReaction(
+    () => animatedIndex.get() >= 0,
+    (isOpen, wasOpen) => {
+      if (isOpen && !wasOpen) {
+        scheduleOnRN(focusField);
+      }
+    },
+  );
 
   function validateName(name: string): string | undefined {
     if (listId === undefined && otherLists.length >= MAX_LISTS_PER_USER) {
@@ -54,7 +71,6 @@ export function ListNameForm({
         rules={{ validate: validateName }}
         label={t('name.label')}
         placeholder={t('name.placeholder')}
-        autoFocus
         autoCapitalize="sentences"
         returnKeyType="done"
         submitBehavior="submit"

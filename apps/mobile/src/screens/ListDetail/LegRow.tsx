@@ -42,7 +42,7 @@ export function LegRow({ leg, onNavigate }: LegRowProps): ReactElement {
       </View>
       <View style={styles.content}>
         <View style={styles.driveLine}>
-          <AppText variant="caption" color="textSecondary" style={styles.text}>
+          <AppText variant="caption" color="textSecondary" style={styles.driveText}>
             {describeLeg(leg)}
           </AppText>
           <Touchable
@@ -63,7 +63,7 @@ export function LegRow({ leg, onNavigate }: LegRowProps): ReactElement {
               size={13}
               color="warning"
             />
-            <AppText variant="caption" color="warning" style={styles.text}>
+            <AppText variant="caption" color="warning" style={styles.crossingText}>
               {t(`leg.${leg.crossing}`)}
             </AppText>
           </View>
@@ -78,7 +78,8 @@ const styles = StyleSheet.create({
   connector: { width: STOP_NUMBER_SIZE },
   content: { flex: 1 },
   driveLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
+  driveText: { flex: 1, paddingVertical: spacing.md },
+  crossingText: { flex: 1 },
   navigateButton: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: MIN_TOUCH_SIZE },
   crossing: {
     flexDirection: 'row',

@@ -61,7 +61,7 @@ export function StopListFooter({ trip }: { trip: Trip }): ReactElement {
 
   if (catalogue.status === 'loading') {
     return (
-      <View role="progressbar" aria-label={t('common:loading')} style={styles.skeletons}>
+      <View accessible role="progressbar" aria-label={t('common:loading')} style={styles.skeletons}>
         {SKELETON_ROW_KEYS.map((key) => (
           <View key={key} style={styles.skeletonRow}>
             <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} borderRadius={radii.sm} />

@@ -110,13 +110,13 @@ function ToolChip({ icon, label, accessibilityLabel, onPress }: ToolChipProps): 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  row: { gap: 6, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.md,
+    gap: 5,
+    paddingHorizontal: 10,
     paddingVertical: 9,
     borderRadius: radii.pill,
     backgroundColor: colors.primarySoft,

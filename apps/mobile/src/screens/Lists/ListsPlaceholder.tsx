@@ -24,7 +24,7 @@ export function ListsPlaceholder({ bottomInset }: { bottomInset: number }): Reac
 
   if (!hasSynced && status !== 'failed' && syncError === null) {
     return (
-      <View role="progressbar" aria-label={t('common:loading')} style={styles.skeletons}>
+      <View accessible role="progressbar" aria-label={t('common:loading')} style={styles.skeletons}>
         <ListCardSkeleton />
         <ListCardSkeleton />
       </View>
@@ -101,9 +101,10 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.xl,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.lg,
   },
-  postcards: { width: 264, height: 164, alignItems: 'center', marginBottom: spacing.sm },
+  postcards: { width: 264, height: 156, alignItems: 'center', marginBottom: spacing.sm },
   postcard: {
     position: 'absolute',
     top: spacing.lg,

@@ -104,7 +104,7 @@ export function ListsScreen({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.groupedBackground },
+  screen: { flex: 1, backgroundColor: colors.background },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '../../treeShaken/valibot';
 
 import type { ListRecord } from '../../domain/listRecords';
 import type { KeyValueStorage } from '../../platform/types';

@@ -7,8 +7,6 @@ import uuid
 import httpx
 import psycopg
 import pytest
-from psycopg import sql
-from sqlalchemy import make_url
 from typer.testing import CliRunner
 
 from smultron import cli
@@ -20,17 +18,11 @@ from smultron.core.database import Base, get_engine, open_session
 from smultron.core.migrations import upgrade_database
 from smultron.core.settings import Settings, get_settings
 from smultron.mail.delivery import send_due_mails
+from tests.support.database import create_temporary_database, generate_database_url
 from tests.support.mailbox import Mailbox
 from tests.support.settings import PASSWORD, PUBLIC_URL, TEST_ENVIRONMENT
 
-# Without DATABASE_URL, libpq's defaults and the PG* variables select the server.
-SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://localhost/postgres")
-DATABASE_NAME = f"smultron_pytest_{uuid.uuid4().hex[:12]}"
-
-
-def build_database_url(database_name):
-    url = make_url(SERVER_URL).set(drivername="postgresql", database=database_name)
-    return url.render_as_string(hide_password=False)
+DATABASE_URL = generate_database_url()
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -41,7 +33,7 @@ def environment():
             monkeypatch.delenv(name)
         for name, value in TEST_ENVIRONMENT.items():
             monkeypatch.setenv(name, value)
-        monkeypatch.setenv("DATABASE_URL", build_database_url(DATABASE_NAME))
+        monkeypatch.setenv("DATABASE_URL", DATABASE_URL)
         get_settings.cache_clear()
         yield
 
@@ -60,15 +52,10 @@ def override_settings(monkeypatch):
 @pytest.fixture(scope="session")
 async def migrated_database(environment):
     """Create and migrate the database, and return its URL."""
-    name = sql.Identifier(DATABASE_NAME)
-    with psycopg.connect(build_database_url("postgres"), autocommit=True) as connection:
-        connection.execute(sql.SQL("CREATE DATABASE {}").format(name))
-        try:
-            upgrade_database()
-            yield build_database_url(DATABASE_NAME)
-            await get_engine().dispose()
-        finally:
-            connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(name))
+    with create_temporary_database(DATABASE_URL):
+        upgrade_database()
+        yield DATABASE_URL
+        await get_engine().dispose()
 
 
 @pytest.fixture(scope="session")

@@ -21,6 +21,8 @@ from smultron.usage.cli import app as usage_app
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 1024
 SHUTDOWN_TIMEOUT_SECONDS = 10
+# With the default of 5 seconds, a busy host kills its workers while they are still importing.
+WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 60
 
 app = typer.Typer(
     help="Run and administer the Smultron server.",
@@ -53,6 +55,7 @@ def serve_api(
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         ws_per_message_deflate=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_SECONDS,
     )
 
 

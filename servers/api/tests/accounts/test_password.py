@@ -30,6 +30,14 @@ async def test_only_the_new_password_signs_in(client, user, password, expected_s
     assert response.status_code == expected_status
 
 
+async def test_a_password_matches_in_either_unicode_form(client, user):
+    await change_password(client, PASSWORD, "bl\u00e5b\u00e4rssoppa")
+
+    credentials = {"email": user.email, "password": "bla\u030aba\u0308rssoppa"}
+
+    assert (await client.post("/auth/login", json=credentials)).status_code == 200
+
+
 async def test_a_change_needs_the_current_password(client):
     assert get_error(await change_password(client)) == (403, "current_password_required")
 

@@ -1,6 +1,7 @@
 import uuid
 from datetime import timedelta
 
+import structlog
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,6 +15,8 @@ from smultron.core.rate_limits import RateLimit, delete_counters, enforce_rate_l
 from smultron.mail import outbox
 
 PASSWORD_CHANGES_PER_USER = RateLimit("password_changes_per_user", 10, timedelta(minutes=15))
+
+logger = structlog.get_logger()
 
 
 async def find_user(db_session: AsyncSession, email: str) -> User | None:
@@ -65,6 +68,8 @@ async def delete_user(db_session: AsyncSession, user: User) -> None:
     await links.delete_codes(db_session, user.email)
     await delete_counters(db_session, [user.email, str(user.id)])
     await db_session.execute(delete(User).where(User.id == user.id))
+    # The operator repeats these deletions after restoring a backup.
+    logger.info("account_deleted", user_id=str(user.id))
 
 
 async def lock_user(db_session: AsyncSession, user: User) -> None:

@@ -17,7 +17,7 @@
 .picture {
   display: block;
   width: 100%;
-  aspect-ratio: 10 / 7;
+  aspect-ratio: 5 / 4;
   object-fit: cover;
 }
 

@@ -2,7 +2,7 @@
 // Writes the outlines that the app draws without Mapbox. Source: Natural Earth (public domain).
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import type { FeatureCollection, MultiPolygon, Polygon, Position } from 'geojson';
+import type { FeatureCollection, GeoJSON, MultiPolygon, Polygon, Position } from 'geojson';
 import { feature } from 'topojson-client';
 
 const REPOSITORY_ROOT = path.join(__dirname, '..');
@@ -24,7 +24,9 @@ function roundPosition(position: Position): Position {
 }
 
 const topology = JSON.parse(readFileSync(INPUT_PATH, 'utf8'));
-const countries = feature(topology, 'countries') as FeatureCollection<Polygon | MultiPolygon>;
+const countries = feature(topology, 'countries') as GeoJSON as FeatureCollection<
+  Polygon | MultiPolygon
+>;
 
 const outlines: MultiPolygon = {
   type: 'MultiPolygon',

@@ -85,6 +85,8 @@ function MapCanvas(props: MapViewProps & { size: Size; pinImages: PinImageElemen
       minZoom: MIN_ZOOM,
       maxZoom: MAX_ZOOM,
       interactive: isInteractive,
+      // Label fades cost many frames where WebGL runs on the CPU.
+      fadeDuration: 0,
       attributionControl: false,
       dragRotate: false,
       touchPitch: false,

@@ -78,7 +78,8 @@ export function buildBasemapStyle(colorScheme: ColorScheme): StyleSpecification 
     layers: [
       { id: 'sea', type: 'background', paint: { 'background-color': colors.water } },
       buildFillLayer('land', colors.land),
-      buildFillLayer('urbanAreas', colors.urban),
+      // The urban areas are too coarse for closer zoom levels.
+      { ...buildFillLayer('urbanAreas', colors.urban), minzoom: 4, maxzoom: 8 },
       buildFillLayer('lakes', colors.water),
       buildFillLayer('lakeIslands', colors.land),
       {

@@ -76,6 +76,15 @@ describe('with permission', () => {
     expect(getMapProps().userPosition).toEqual(IN_LYSEKIL.position);
   });
 
+  it('raises the sheet and pads the map for it once the position is known', async () => {
+    await launchWithLocation({});
+    const collapsedPadding = getMapProps().padding.bottom;
+
+    await pressButton('Allow');
+
+    expect(getMapProps().padding.bottom).toBeGreaterThan(collapsedPadding);
+  });
+
   it('offers to retry after a timeout', async () => {
     const { device } = await launchWithLocation({ permission: 'granted', position: null });
     device.location.state.position = VISBY;

@@ -12,8 +12,11 @@ import {
 import { getMapProps, getPinIds, IN_LYSEKIL, PLACES, pressControl, VISBY } from './mapFixtures';
 
 const SEARCH_TIMEOUT = { timeout: 10_000 };
+const LIGHTHOUSES = ['1', '2', '3', '4', '5'].map((id) =>
+  buildPlace({ id, name: `Fyr ${id}`, town: 'Visby' }),
+);
 
-const openSearch = () => pressButton('Search a town or place');
+const openSearch = () => pressButton(/^Search a town or place/);
 const findTownResults = () => screen.findAllByTestId('town-result', {}, SEARCH_TIMEOUT);
 const getTownRequests = (server) => server.requests.filter(({ path }) => path === '/towns');
 
@@ -52,16 +55,23 @@ describe('places', () => {
     expect(await screen.findByRole('heading', { name: 'Smögen' })).toBeOnTheScreen();
   });
 
-  it('shows three places until the user asks for all', async () => {
-    await launchSearch(
-      ['1', '2', '3', '4', '5'].map((id) => buildPlace({ id, name: `Fyr ${id}` })),
-    );
-    typeQuery('fyr');
-    expect(await screen.findAllByTestId('place-result')).toHaveLength(3);
+  it('shows three places above the towns until the user asks for all', async () => {
+    await launchSearch(LIGHTHOUSES);
+    typeQuery('visby');
+    await findTownResults();
+    expect(screen.getAllByTestId('place-result')).toHaveLength(3);
 
     await pressButton('Show all 5');
 
     expect(screen.getAllByTestId('place-result')).toHaveLength(5);
+  });
+
+  it('shows every place when no town matches', async () => {
+    await launchSearch(LIGHTHOUSES);
+
+    typeQuery('fyr');
+
+    expect(await screen.findByText('Fyr 5', {}, SEARCH_TIMEOUT)).toBeOnTheScreen();
   });
 
   it('says "No matches" only after the towns have answered', async () => {

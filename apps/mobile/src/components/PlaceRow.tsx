@@ -68,7 +68,7 @@ export const PlaceRow = memo(function PlaceRow({
             <AppText
               variant="caption"
               color="textSecondary"
-              numberOfLines={1}
+              numberOfLines={2}
               style={styles.shrinkable}
             >
               {`${t(`categories.${place.category}`)} · ${place.town}`}

@@ -57,7 +57,7 @@ describe('resolveNearbyOrigin', () => {
 
 describe('computeNearbyZoom', () => {
   it('zooms in further where places are denser', () => {
-    const cityZoom = computeNearbyZoom(buildPlacesAt([1, 1, 2, 2, 3, 40]), ORIGIN);
+    const cityZoom = computeNearbyZoom(buildPlacesAt([...Array(12).fill(3), 40]), ORIGIN);
     const ruralZoom = computeNearbyZoom(buildPlacesAt([1, 10, 20, 30, 40]), ORIGIN);
 
     expect(cityZoom).toBeGreaterThan(ruralZoom);

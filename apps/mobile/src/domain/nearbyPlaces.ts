@@ -50,10 +50,10 @@ export function countNearbyPlaces(places: readonly Place[], origin: Coordinates)
   return places.filter((place) => computeDistanceKm(origin, place) <= NEARBY_RADIUS_KM).length;
 }
 
-const FRAMED_PLACE_COUNT = 5;
+const FRAMED_PLACE_COUNT = 12;
 const MIN_FRAMED_RADIUS_KM = 1.5;
 /** About half the height of the map that the controls and the sheet leave visible, in points. */
-const FRAMED_RADIUS = 130;
+const FRAMED_RADIUS = 160;
 
 /**
  * Returns a zoom level that shows the places closest to `origin`: streets in a city, and the

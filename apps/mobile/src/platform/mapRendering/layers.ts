@@ -36,7 +36,16 @@ export function buildClusterLayers(colors: MapColors, fonts: FontStack): MapLaye
       filter: CLUSTERS,
       paint: {
         circleColor: colors.accent,
-        circleRadius: ['interpolate', ['linear'], ['get', 'point_count'], 2, 14, 20, 17, 150, 21],
+        // Smaller on a small phone's view of the whole country, where they would overlap.
+        circleRadius: [
+          'interpolate',
+          ['linear'],
+          ['zoom'],
+          2,
+          14,
+          3,
+          ['interpolate', ['linear'], ['get', 'point_count'], 2, 14, 20, 16, 150, 19],
+        ],
         circleStrokeColor: colors.accent,
         circleStrokeOpacity: 0.28,
         circleStrokeWidth: 4,

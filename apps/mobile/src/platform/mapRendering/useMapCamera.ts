@@ -10,7 +10,7 @@ export const MAX_ZOOM = 16;
 export const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 
 const MAX_FITTED_ZOOM = 12;
-const MARKER_MARGIN = 28;
+const MARKER_MARGIN = 24;
 const MOVE_DURATION_MS = 600;
 const PADDING_DURATION_MS = 300;
 

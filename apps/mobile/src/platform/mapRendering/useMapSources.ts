@@ -17,7 +17,7 @@ import {
 import { MAP_COLORS } from './mapColors';
 import { getPinImageName } from './pinImages';
 
-export const CLUSTER_RADIUS = 42;
+export const CLUSTER_RADIUS = 38;
 
 export interface MapSource {
   id: string;

@@ -4,7 +4,7 @@ import { check, PERMISSIONS, request } from 'react-native-permissions';
 
 import { locationService } from './location';
 
-jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
   getCurrentPosition: jest.fn((onSuccess) =>

@@ -6,7 +6,8 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { CategoryFilterSheet } from '../../components/CategoryFilterSheet';
 import { useExplore, useLocation } from '../../hooks/useExplore';
-import { usePlatform } from '../../hooks/useServices';
+import { useCatalogue, usePlatform } from '../../hooks/useServices';
+import type { MapViewpoint } from '../../platform/map';
 import { useTheme } from '../../theme';
 import { CenterMarker } from './components/CenterMarker';
 import { LocateButton } from './components/LocateButton';
@@ -19,6 +20,9 @@ import { useFilteredPlaces } from './hooks/useFilteredPlaces';
 import { useLocationUpdates } from './hooks/useLocate';
 import { SHEET_INDEX, useMapLayout } from './hooks/useMapLayout';
 
+/** Further out, the center marker would lie on top of a cluster's count. */
+const MIN_REGIONAL_ZOOM = 6;
+
 export function MapScreen(): ReactElement {
   const { t } = useTranslation('map');
   const { MapView } = usePlatform();
@@ -29,11 +33,16 @@ export function MapScreen(): ReactElement {
   const camera = useExplore((state) => state.camera);
   const setMapCenter = useExplore((state) => state.setMapCenter);
   const userPosition = useLocation((state) => state.position);
+  const isCatalogueLoading = useCatalogue((state) => state.status === 'loading');
   useLocationUpdates();
 
-  const [sheetIndex, setSheetIndex] = useState<number>(SHEET_INDEX.half);
+  // The collapsed sheet leaves room for the whole of Sweden.
+  const [sheetIndex, setSheetIndex] = useState<number>(
+    'bounds' in camera ? SHEET_INDEX.collapsed : SHEET_INDEX.half,
+  );
   const [isCategoryFilterVisible, setIsCategoryFilterVisible] = useState(false);
   const [pickerPlaceIds, setPickerPlaceIds] = useState<string[]>([]);
+  const [isRegionalView, setIsRegionalView] = useState(false);
   const layout = useMapLayout(sheetIndex);
   const sheetTop = useSharedValue(layout.screenHeight);
 
@@ -45,6 +54,11 @@ export function MapScreen(): ReactElement {
     },
     [navigation],
   );
+
+  function handleCameraIdle({ center, zoom }: MapViewpoint) {
+    setMapCenter(center);
+    setIsRegionalView(zoom >= MIN_REGIONAL_ZOOM);
+  }
 
   function handlePlacesPress(placeIds: string[]) {
     if (placeIds.length > 1) {
@@ -64,9 +78,9 @@ export function MapScreen(): ReactElement {
         places={places}
         userPosition={userPosition}
         onPlacesPress={handlePlacesPress}
-        onCameraIdle={({ center }) => setMapCenter(center)}
+        onCameraIdle={handleCameraIdle}
       />
-      <CenterMarker padding={layout.mapPadding} />
+      {isRegionalView && <CenterMarker padding={layout.mapPadding} />}
       <MapControls onLayout={layout.handleControlsLayout} onFilterPress={openCategoryFilter} />
       {sheetIndex !== SHEET_INDEX.expanded && (
         <>
@@ -77,6 +91,7 @@ export function MapScreen(): ReactElement {
       <PlaceSheet
         snapPoints={layout.snapPoints}
         index={sheetIndex}
+        hasMessage={places.length === 0 && !isCatalogueLoading}
         animatedTop={sheetTop}
         onIndexChange={setSheetIndex}
         onHeaderLayout={layout.handleSheetHeaderLayout}

@@ -69,7 +69,7 @@ function SkeletonRows() {
   const { t } = useTranslation('map');
 
   return (
-    <View role="progressbar" aria-label={t('catalogue.loading')} style={styles.skeleton}>
+    <View accessible role="progressbar" aria-label={t('catalogue.loading')} style={styles.skeleton}>
       <AppText variant="caption" color="textSecondary">
         {t('catalogue.loading')}
       </AppText>

@@ -49,7 +49,7 @@ export function MapControls({ onLayout, onFilterPress }: MapControlsProps): Reac
       <View style={styles.searchBar}>
         <FrostedBackground borderRadius={radii.pill} />
         <Touchable
-          aria-label={t('search.placeholder')}
+          aria-label={townName === null ? undefined : `${t('search.placeholder')}: ${townName}`}
           onPress={() => navigation.navigate('Search')}
           style={styles.searchButton}
         >

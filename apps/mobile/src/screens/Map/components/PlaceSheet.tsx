@@ -2,13 +2,22 @@ import { faMap } from '@fortawesome/free-solid-svg-icons/faMap';
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, View, type LayoutChangeEvent } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { SheetBackground } from '../../../components/SheetBackground';
 import { useUserServices } from '../../../hooks/useServices';
+import { INITIAL_CAMERA } from '../../../stores/exploreStore';
 import { spacing } from '../../../theme';
 import { SHEET_INDEX } from '../hooks/useMapLayout';
 import { FloatingPill } from './FloatingPill';
@@ -18,6 +27,8 @@ interface PlaceSheetProps {
   snapPoints: number[];
   /** The snap point at which the sheet rests, or to which it is moving. */
   index: number;
+  /** True while the list shows a message instead of rows, which the collapsed sheet would cut off. */
+  hasMessage: boolean;
   animatedTop: SharedValue<number>;
   onIndexChange: (index: number) => void;
   onHeaderLayout: (event: LayoutChangeEvent) => void;
@@ -27,6 +38,7 @@ interface PlaceSheetProps {
 export function PlaceSheet({
   snapPoints,
   index,
+  hasMessage,
   animatedTop,
   onIndexChange,
   onHeaderLayout,
@@ -35,24 +47,41 @@ export function PlaceSheet({
   const { t } = useTranslation('map');
   const { exploreStore } = useUserServices();
   const tabBarHeight = useBottomTabBarHeight();
-  const sheetRef = useRef<BottomSheet>(null);
   const isExpanded = index === SHEET_INDEX.expanded;
 
+  // The sheet ignores snapToIndex until it is measured, and then starts at its `index` prop
+  // without reporting it.
+  const [requestedIndex, setRequestedIndex] = useState(index);
+  const sheetRef = useRef<BottomSheet>(null);
   const snapToIndex = useCallback(
-    (newIndex: number) => sheetRef.current?.snapToIndex(newIndex),
-    [],
+    (newIndex: number) => {
+      setRequestedIndex(newIndex);
+      onIndexChange(newIndex);
+      sheetRef.current?.snapToIndex(newIndex);
+    },
+    [onIndexChange],
   );
 
-  // A town chosen in Search shows both its pins and its rows.
+  // A chosen town, or the first position, shows both its pins and its rows.
   useEffect(
     () =>
-      exploreStore.subscribe(({ originSelection }, previousState) => {
-        if (originSelection?.type === 'town' && originSelection !== previousState.originSelection) {
+      exploreStore.subscribe(({ camera, originSelection }, { camera: previousCamera }) => {
+        const isNewOrigin = originSelection?.type === 'town' || previousCamera === INITIAL_CAMERA;
+
+        if (camera !== previousCamera && 'center' in camera && isNewOrigin) {
           snapToIndex(SHEET_INDEX.half);
         }
       }),
     [exploreStore, snapToIndex],
   );
+
+  const revealMessage = useEffectEvent(() => snapToIndex(Math.max(index, SHEET_INDEX.half)));
+
+  useEffect(() => {
+    if (hasMessage) {
+      revealMessage();
+    }
+  }, [hasMessage]);
 
   useFocusEffect(
     useCallback(() => {
@@ -91,7 +120,7 @@ export function PlaceSheet({
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
-        index={SHEET_INDEX.half}
+        index={requestedIndex}
         snapPoints={snapPoints}
         animatedPosition={animatedTop}
         animateOnMount={false}

@@ -11,10 +11,12 @@ export const SHEET_INDEX = { collapsed: 0, half: 1, expanded: 2 } as const;
 const ESTIMATED_CONTROLS_HEIGHT = 112;
 const ESTIMATED_SHEET_HEADER_HEIGHT = 61;
 
-/** The collapsed sheet shows the summary line, and the half sheet at least one row more. */
+const COLLAPSED_SHEET_RATIO = 0.31;
+const HALF_SHEET_RATIO = 0.47;
+
+/** On a small phone, the collapsed sheet still shows the summary line, and the half sheet a row. */
 const SUMMARY_HEIGHT = 44;
-const MIN_HALF_SHEET_EXTRA_HEIGHT = 120;
-const HALF_SHEET_RATIO = 0.46;
+const MIN_HALF_SHEET_EXTRA_HEIGHT = 96;
 
 type LayoutHandler = (event: LayoutChangeEvent) => void;
 
@@ -48,7 +50,10 @@ export function useMapLayout(sheetIndex: number): MapLayout {
   const [headerHeight, handleSheetHeaderLayout] = useMeasuredHeight(ESTIMATED_SHEET_HEADER_HEIGHT);
 
   const controlsBottom = insets.top + controlsHeight;
-  const collapsedHeight = tabBarHeight + headerHeight + SUMMARY_HEIGHT;
+  const collapsedHeight = Math.max(
+    Math.round(screenHeight * COLLAPSED_SHEET_RATIO),
+    tabBarHeight + headerHeight + SUMMARY_HEIGHT,
+  );
   const halfHeight = Math.max(
     Math.round(screenHeight * HALF_SHEET_RATIO),
     collapsedHeight + MIN_HALF_SHEET_EXTRA_HEIGHT,

@@ -85,7 +85,7 @@ export function SkeletonResultRow(): ReactElement {
   const styles = useStyles();
 
   return (
-    <View role="progressbar" aria-label={t('loading')} style={styles.row}>
+    <View accessible role="progressbar" aria-label={t('loading')} style={styles.row}>
       <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} borderRadius={radii.sm} />
       <View style={[styles.texts, styles.skeletonTexts]}>
         <Skeleton width="40%" height={14} />

@@ -74,6 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: 0,
     minHeight: 48,
     padding: 0,
+    marginRight: spacing.sm,
     fontFamily: fonts.regular,
     fontSize: typography.body.fontSize,
     color: colors.text,

@@ -37,6 +37,7 @@ export function SearchResults({
   const insets = useSafeAreaInsets();
   const [expandedQuery, setExpandedQuery] = useState<string | null>(null);
 
+  const isCollapsible = townSearch.mayHaveTowns && places.length > COLLAPSED_PLACE_COUNT;
   const isExpanded = expandedQuery === query;
   const expandAction = isExpanded
     ? { label: t('search.showFewer'), onPress: () => setExpandedQuery(null) }
@@ -49,7 +50,7 @@ export function SearchResults({
 
   return (
     <FlashList
-      data={isExpanded ? places : places.slice(0, COLLAPSED_PLACE_COUNT)}
+      data={isCollapsible && !isExpanded ? places.slice(0, COLLAPSED_PLACE_COUNT) : places}
       keyExtractor={(place) => place.id}
       renderItem={({ item }) => (
         <PlaceResultRow place={item} query={query} onPress={onPlacePress} />
@@ -59,12 +60,15 @@ export function SearchResults({
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
       ListHeaderComponent={
-        places.length > 0 ? (
-          <SectionHeader
-            title={t('search.places')}
-            action={places.length > COLLAPSED_PLACE_COUNT ? expandAction : undefined}
-          />
-        ) : null
+        <>
+          <TownSearchNotice townSearch={townSearch} />
+          {places.length > 0 && (
+            <SectionHeader
+              title={t('search.places')}
+              action={isCollapsible ? expandAction : undefined}
+            />
+          )}
+        </>
       }
       ListFooterComponent={
         <>
@@ -82,11 +86,7 @@ export function SearchResults({
   );
 }
 
-function TownResults({
-  query,
-  townSearch: { status, towns, retry },
-  onTownPress,
-}: Pick<SearchResultsProps, 'query' | 'townSearch' | 'onTownPress'>) {
+function TownSearchNotice({ townSearch: { status, retry } }: { townSearch: TownSearch }) {
   const { t } = useTranslation(['map', 'common']);
 
   if (status === 'offline') {
@@ -104,7 +104,17 @@ function TownResults({
     );
   }
 
-  if (status === 'loaded' && towns.length === 0) {
+  return null;
+}
+
+function TownResults({
+  query,
+  townSearch: { status, towns },
+  onTownPress,
+}: Pick<SearchResultsProps, 'query' | 'townSearch' | 'onTownPress'>) {
+  const { t } = useTranslation('map');
+
+  if (status !== 'loading' && towns.length === 0) {
     return null;
   }
 
@@ -125,5 +135,5 @@ function TownResults({
 }
 
 const styles = StyleSheet.create({
-  banner: { marginTop: spacing.md, marginHorizontal: spacing.lg },
+  banner: { marginTop: spacing.sm, marginHorizontal: spacing.lg },
 });

@@ -13,6 +13,8 @@ export interface TownSearch {
   status: 'loading' | 'loaded' | 'failed' | 'offline';
   /** While loading, these are the towns of the previous query. */
   towns: Town[];
+  /** False once the latest answer has no town to show. It stays false during the next request. */
+  mayHaveTowns: boolean;
   retry: () => void;
 }
 
@@ -31,21 +33,27 @@ export function useTownSearch(query: string): TownSearch {
     queryKey: ['towns', sentQuery],
     queryFn: ({ signal }) =>
       sentQuery === ''
-        ? NO_TOWNS
+        ? null
         : readResponse(api.GET('/towns', { params: { query: { q: sentQuery } }, signal })),
     enabled: isOnline,
     placeholderData: keepPreviousData,
     staleTime: CACHE_DURATION_MS,
   });
-  const retry = () => void refetch();
 
-  if (!isOnline) {
-    return { status: 'offline', towns: NO_TOWNS, retry };
+  function getStatus(): TownSearch['status'] {
+    if (!isOnline) {
+      return 'offline';
+    }
+    if (isFetching || sentQuery !== query) {
+      return 'loading';
+    }
+    return isError ? 'failed' : 'loaded';
   }
 
-  if (isFetching || sentQuery !== query) {
-    return { status: 'loading', towns: data ?? NO_TOWNS, retry };
-  }
-
-  return { status: isError ? 'failed' : 'loaded', towns: data ?? NO_TOWNS, retry };
+  return {
+    status: getStatus(),
+    towns: isOnline && data ? data : NO_TOWNS,
+    mayHaveTowns: isOnline && !isError && data?.length !== 0,
+    retry: () => void refetch(),
+  };
 }

@@ -38,11 +38,12 @@ describe('NativePhotoViewer', () => {
     expect(screen.getByText('/photos/pier.jpg')).toBeOnTheScreen();
   });
 
-  it('calls onDismiss when a long pull is released', async () => {
+  it('calls onDismiss once when a long pull is released', async () => {
     const onDismiss = jest.fn();
     renderViewer(onDismiss);
 
     await pullVertically(200, true);
+    await pullVertically(180, true);
 
     expect(onDismiss).toHaveBeenCalledTimes(1);
   });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { fitContainer, Gallery, type VerticalPullOptions } from 'react-native-zoom-toolkit';
 
@@ -18,10 +19,13 @@ export function NativePhotoViewer({
   onDismiss,
 }: PhotoViewerProps): ReactElement {
   const { width, height } = useWindowDimensions();
+  const isDismissed = useSharedValue(false);
 
   function handleVerticalPull({ translateY, released }: VerticalPullOptions) {
     'worklet';
-    if (released && Math.abs(translateY) > DISMISS_DISTANCE) {
+    // Gallery reports `released` on every frame of the animation back to the center.
+    if (released && Math.abs(translateY) > DISMISS_DISTANCE && !isDismissed.get()) {
+      isDismissed.set(true);
       scheduleOnRN(onDismiss);
     }
   }

@@ -144,6 +144,18 @@ test('all reviews and moderation', async ({ page }) => {
   await captureScreenshots(page, 'review-report');
 });
 
+test('hidden own review', async ({ page }) => {
+  await page.route(REVIEWS_URL, async (route) => {
+    const response = await route.fetch();
+    const reviewPage = await response.json();
+    const ownReview = { ...reviewPage.reviews[0], id: 'own-review', isHidden: true };
+    await route.fulfill({ response, json: { ...reviewPage, ownReview } });
+  });
+  await launchPlace(page, isPopular);
+  await pressButton(page, 'Show all reviews');
+  await captureScreenshots(page, 'review-hidden');
+});
+
 test('blocked authors', async ({ page }) => {
   await launchPlace(page, isPopular);
   await pressButton(page, /Options for the review/);

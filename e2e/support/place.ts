@@ -31,3 +31,13 @@ export async function openPlace(page: Page, place: Place) {
 export function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
+
+/** Syncs run one after another, so an incremental one proves that the first has been stored. */
+export async function waitForCatalogueCache(page: Page) {
+  const incrementalSync = page.waitForRequest(/\/places\?since=/, { timeout: 60_000 });
+  await page.evaluate(() => {
+    window.fakeDevice.setForeground(false);
+    window.fakeDevice.setForeground(true);
+  });
+  await incrementalSync;
+}

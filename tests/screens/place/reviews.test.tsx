@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   launchApp,
@@ -56,6 +56,34 @@ it('shows a review that another user posts', async () => {
   await addReview(phone, OTHER_TRAVELLER.email, 5, 'Just arrived');
 
   expect(await screen.findByText('Just arrived')).toBeOnTheScreen();
+});
+
+it('appends the next page at the end of the list', async () => {
+  const phone = await preparePhone();
+  for (let index = 0; index < 25; index += 1) {
+    await addReview(phone, `author-${index}@example.com`, 4, `Visit ${index}`);
+  }
+  await launchApp(phone);
+  await pressButton('Show all reviews');
+  const getListProps = () => screen.UNSAFE_getByProps({ onEndReachedThreshold: 1 }).props;
+
+  await act(async () => getListProps().onEndReached?.());
+
+  await waitFor(() => expect(getListProps().data).toHaveLength(25));
+});
+
+it('tells the author that editors have hidden the review', async () => {
+  const phone = await preparePhone();
+  await addReview(phone, TRAVELLER.email, 1, 'Against the rules');
+  jest.spyOn(phone.platform.network, 'fetch').mockImplementation(async (request) => {
+    const response = await phone.server.fetch(request);
+    const body = await response.text();
+    return new Response(body.replaceAll('"isHidden":false', '"isHidden":true') || null, response);
+  });
+
+  await launchApp(phone);
+
+  expect(screen.getByText(/Our editors have hidden this review/)).toBeOnTheScreen();
 });
 
 it('keeps loaded reviews while offline', async () => {

@@ -53,7 +53,7 @@ export function RatingField({ control }: { control: Control<ReviewFields> }): Re
         ))}
       </View>
       {fieldState.error ? (
-        <AppText variant="callout" color="error" role="alert" isCentered>
+        <AppText variant="callout" color="error" role="alert" aria-live="polite" isCentered>
           {fieldState.error.message}
         </AppText>
       ) : (

@@ -1,7 +1,7 @@
 // Renders the launcher icons and the splash logo of both platforms from the Smultron mark.
 import { mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 const MARK_PATH = 'apps/mobile/src/assets/images/mark.svg';
 const ANDROID_RESOURCES = 'apps/mobile/android/app/src/main/res';
@@ -48,7 +48,7 @@ function buildMonochromeMark(): string {
     .replace('</svg>', '</mask><rect width="96" height="96" mask="url(#shape)"/></svg>');
 }
 
-function renderLayout(markSvg: string, layout: Layout, scale = 1): sharp.Sharp {
+function renderLayout(markSvg: string, layout: Layout, scale = 1): Sharp {
   const { canvasSize, markSize, background = '' } = layout;
   const offset = (canvasSize - markSize) / 2;
   const placedMark = markSvg.replace(
@@ -62,7 +62,7 @@ function renderLayout(markSvg: string, layout: Layout, scale = 1): sharp.Sharp {
   return sharp(Buffer.from(svg));
 }
 
-async function writePng(filePath: string, image: sharp.Sharp): Promise<void> {
+async function writePng(filePath: string, image: Sharp): Promise<void> {
   mkdirSync(path.dirname(filePath), { recursive: true });
   await image.png({ compressionLevel: 9 }).toFile(filePath);
 }

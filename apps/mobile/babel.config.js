@@ -1,3 +1,5 @@
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
+
 const { INLINED_SETTING_NAMES } = require('./buildSettings');
 
 module.exports = {
@@ -7,4 +9,10 @@ module.exports = {
     // Must be the last plugin.
     'react-native-worklets/plugin',
   ],
+  env: {
+    production: {
+      // Unless it knows the runtime's version, Babel copies its newer helpers into every module.
+      presets: [['module:@react-native/babel-preset', { enableBabelRuntime: runtimeVersion }]],
+    },
+  },
 };

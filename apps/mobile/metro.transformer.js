@@ -8,7 +8,12 @@ const babelTransformer = require('@react-native/metro-babel-transformer');
 const esbuild = require('esbuild');
 
 const TREE_SHAKEN_DIRECTORY = path.join(__dirname, 'src/treeShaken');
-const LOCK_FILE = path.join(__dirname, '../../package-lock.json');
+// Each of these changes the output without changing a source file that Metro watches.
+const CACHE_KEY_FILES = [
+  __filename,
+  path.join(__dirname, 'babel.config.js'),
+  path.join(__dirname, '../../package-lock.json'),
+];
 
 async function bundleExports(filePath) {
   const { outputFiles } = await esbuild.build({
@@ -39,14 +44,11 @@ async function transform(file) {
   );
 }
 
-// Metro does not see the files that esbuild reads, and would keep a library after its upgrade.
 function getCacheKey(options) {
-  return crypto
-    .createHash('sha256')
-    .update(babelTransformer.getCacheKey(options))
-    .update(fs.readFileSync(__filename))
-    .update(fs.readFileSync(LOCK_FILE))
-    .digest('hex');
+  const hash = crypto.createHash('sha256').update(babelTransformer.getCacheKey(options));
+  CACHE_KEY_FILES.forEach((filePath) => hash.update(fs.readFileSync(filePath)));
+
+  return hash.digest('hex');
 }
 
 module.exports = { getCacheKey, transform };

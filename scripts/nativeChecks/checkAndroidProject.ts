@@ -77,7 +77,7 @@ function checkManifest(): void {
   ]);
 
   const linkData = (application.activity['intent-filter'] as { data?: Attributes }[])
-    .flatMap((filter) => filter.data ?? [])
+    .flatMap((filter) => [filter.data ?? []].flat())
     .flatMap((data) => Object.values(data));
   assertSameItems('Link filters', linkData, [
     'https',

@@ -68,7 +68,7 @@ function checkBuildPhases(objects: ProjectObjects): void {
 
 function checkBuildSettings(objects: ProjectObjects): void {
   const targetSettings = Object.values(objects)
-    .flatMap(({ buildSettings }) => buildSettings ?? [])
+    .map(({ buildSettings = {} }) => buildSettings)
     .filter((settings) => 'INFOPLIST_FILE' in settings);
 
   for (const { MARKETING_VERSION, INFOPLIST_FILE, CODE_SIGN_ENTITLEMENTS } of targetSettings) {

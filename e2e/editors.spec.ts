@@ -11,6 +11,7 @@ import {
   uploadPhoto,
   uploadSpreadsheet,
 } from './support/console';
+import { waitForMap } from './support/map';
 import { createAccountClient, openPlace } from './support/place';
 
 const LIVE_UPDATE_TIMEOUT_MS = 5000;
@@ -30,7 +31,10 @@ const test = base.extend<{ consolePage: Page; shownPlace: Place }>({
     const [place] = places.filter(({ hours }) => hours === null).slice(-1);
 
     await launchSignedIn(page, account);
+    // The preview draws its maps on the CPU, which would count towards the five seconds.
+    await waitForMap(page);
     await openPlace(page, place);
+    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
     await provide(place);
   },
 });

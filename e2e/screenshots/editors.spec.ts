@@ -84,8 +84,11 @@ test('console place and photos', async ({ page }) => {
   await page.getByRole('link', { name: 'Photos' }).click();
   await uploadPhoto(page, 'Smultron');
   await expect(page.getByLabel(`Credit for ${place.id}`)).toBeVisible();
-  await page.getByText('Add from the library').click();
   await captureConsole(page, 'photos');
+
+  await page.getByText('Add from the library').click();
+  await page.mouse.wheel(0, 600);
+  await captureConsole(page, 'photo-library');
 
   await page.getByRole('button', { name: 'Remove' }).first().click();
   await expect(page.getByRole('status')).toContainText('Removed');

@@ -28,6 +28,7 @@ from smultron.realtime.listener import run_hub
 from smultron.realtime.router import router as realtime_router
 from smultron.reviews.router import router as reviews_router
 from smultron.towns.router import router as towns_router
+from smultron.towns.service import check_gazetteer_setting
 from smultron.usage.router import router as usage_router
 
 GZIP_LEVEL = 5
@@ -73,6 +74,7 @@ def create_api() -> FastAPI:
 def create_app() -> FastAPI:
     settings = get_settings()
     configure_logging()
+    check_gazetteer_setting()
 
     app = create_api()
     app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))

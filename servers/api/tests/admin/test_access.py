@@ -75,6 +75,8 @@ async def test_a_large_body_is_refused_before_sign_in(anonymous_client):
 async def test_every_asset_is_served_locally(anonymous_client):
     page = await anonymous_client.get("/admin/login")
     urls = re.findall(r'(?:href|src)="([^"]+)"', page.text)
+    for url in [url for url in urls if url.endswith(".css") and "/vendor/" not in url]:
+        urls += re.findall(r"url\('([^']+)'\)", (await anonymous_client.get(url)).text)
 
     responses = [await anonymous_client.get(url) for url in urls]
 

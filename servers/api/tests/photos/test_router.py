@@ -16,6 +16,7 @@ async def test_serves_a_photo_publicly_with_a_long_cache_lifetime(anonymous_clie
     response = await anonymous_client.get(build_thumbnail_url(image.content_hash))
 
     assert response.headers["Content-Type"] == "image/jpeg"
+    assert "Content-Encoding" not in response.headers
     assert response.headers["Cache-Control"] == "public, max-age=31536000, immutable"
 
 

@@ -1,9 +1,11 @@
+import asyncio
 import json
 from datetime import UTC, datetime, timedelta
 
 import psycopg
 import pytest
 
+from smultron.core.settings import get_settings
 from smultron.places.versions import force_full_sync
 from tests.places.factories import create_photo, create_place
 
@@ -121,6 +123,17 @@ async def test_full_snapshot_follows_a_change(client, db_session, sql_connection
     sql_connection.execute("UPDATE places SET name = 'New'")
 
     assert (await sync(client))["places"][0]["name"] == "New"
+
+
+async def test_serves_more_concurrent_first_syncs_than_pooled_connections(client, db_session):
+    await create_place(db_session, "farm")
+    request_count = 4 * get_settings().database_pool_size
+    # Opens every pooled connection, so that the syncs below start together.
+    await asyncio.gather(*(client.get("/account") for _ in range(request_count)))
+
+    responses = await asyncio.gather(*(client.get("/places") for _ in range(request_count)))
+
+    assert {response.status_code for response in responses} == {200}
 
 
 async def test_cursor_does_not_skip_a_late_commit(client, db_session, database):

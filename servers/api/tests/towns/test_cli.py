@@ -1,6 +1,9 @@
+import pytest
 from typer.testing import CliRunner
 
+from smultron.app import create_app
 from smultron.cli import app
+from smultron.core.settings import SettingsError
 from smultron.towns.gazetteer import read_gazetteer
 
 
@@ -42,3 +45,11 @@ async def test_the_server_searches_a_configured_gazetteer(client, override_setti
     towns = (await client.get("/towns?q=sevedstorp")).json()
 
     assert [town["county"] for town in towns] == ["Kalmar"]
+
+
+def test_an_unconverted_file_stops_start_up(override_settings, tmp_path):
+    convert_lines(tmp_path, build_line(1, "First"), build_line(2, "Second"))
+    override_settings(gazetteer_file=tmp_path / "SE.txt")
+
+    with pytest.raises(SettingsError, match="SMULTRON_GAZETTEER_FILE"):
+        create_app()

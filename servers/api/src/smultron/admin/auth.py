@@ -24,6 +24,7 @@ class EditorAuthProvider(AuthProvider):
     async def login(
         self, username: str, password: str, remember_me: bool, request: Request
     ) -> None:
+        request.state.typed_email = "".join(filter(str.isprintable, username))
         try:
             email = normalize_email(username)
         except ValueError as error:

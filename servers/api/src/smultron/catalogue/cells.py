@@ -59,8 +59,9 @@ def parse_paragraph(text: str) -> str | None:
 
 
 def parse_category(text: str) -> Category:
+    value = re.sub(r"[\s-]+", "_", _require(text).lower())
     try:
-        return Category(re.sub(r"[\s-]+", "_", _require(text).lower()))
+        return Category(value)
     except ValueError:
         raise ValueError(f"Choose one of {', '.join(Category)} instead of “{text}”.") from None
 

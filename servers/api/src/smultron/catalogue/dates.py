@@ -20,7 +20,7 @@ _NUMERIC_MONTH_DAY = re.compile(r"(\d{2})-(\d{2})")
 
 
 def parse_date(text: str) -> date:
-    """Accepts 2027-06-25, 25.06.2027 and 25 June 2027; 01/02/2027 is rejected as ambiguous."""
+    """Accept 2027-06-25, 25.06.2027 and 25 June 2027; 01/02/2027 is rejected as ambiguous."""
     text = _MIDNIGHT_SUFFIX.sub("", text)
     components = _match_date(text)
     if components is None:
@@ -32,7 +32,7 @@ def parse_date(text: str) -> date:
 
 
 def parse_month_day(text: str) -> str:
-    """Converts `15 Jun`, `June 15` or `06-15` to `MM-DD`."""
+    """Convert `15 Jun`, `June 15` or `06-15` to `MM-DD`."""
     numeric = _NUMERIC_MONTH_DAY.fullmatch(text)
     month_day = (int(numeric[1]), int(numeric[2])) if numeric else _match_named_month_day(text)
     message = f"“{text}” is not a day of the year. Write it like 15 Jun, or month first as 06-15."

@@ -17,7 +17,7 @@ _OUTLINE = (
 
 
 def is_in_sweden(lat: float, lon: float) -> bool:
-    """Casts a ray to the east: a point is inside when it crosses an odd number of edges."""
+    """Cast a ray to the east: a point is inside when it crosses an odd number of edges."""
     crossing_count = 0
     for (start_lat, start_lon), (end_lat, end_lon) in pairwise(_OUTLINE):
         if (start_lat > lat) != (end_lat > lat):

@@ -41,7 +41,7 @@ class UnreadableFileError(ValueError):
 
 
 def read_candidate_tables(file_name: str, content: bytes) -> Iterator[Table]:
-    """Yields each worksheet of an XLSX file, or a CSV file split by each usual delimiter."""
+    """Yield each worksheet of an XLSX file, or a CSV file split by each usual delimiter."""
     if len(content) > MAX_FILE_BYTES:
         raise UnreadableFileError(f"The file is larger than {MAX_FILE_MEGABYTES} MB.")
 
@@ -144,9 +144,8 @@ def _load_sheets(content: bytes, *, data_only: bool) -> list[list[list[str]]]:
         # Some programs record wrong dimensions, which would cut rows off.
         sheet.reset_dimensions()
         rows = sheet.iter_rows(max_col=MAX_COLUMN_COUNT, values_only=True)
-        # One row past the limit lets the caller report that it was exceeded.
-        sheets.append([list(map(_format_cell, row)) for row in islice(rows, MAX_ROW_COUNT + 1)])
-        if any(value is not None for row in rows for value in row):
+        sheets.append([list(map(_format_cell, row)) for row in islice(rows, MAX_ROW_COUNT)])
+        if any(row.count(None) < len(row) for row in rows):
             raise UnreadableFileError(f"The file has more than {MAX_ROW_COUNT} rows.")
     return sheets
 

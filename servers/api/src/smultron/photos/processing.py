@@ -34,7 +34,7 @@ class StoredImage:
 
 
 def open_image(content: bytes) -> Image.Image:
-    """Reads only the header, so it is cheap enough to call within a request."""
+    """Read only the header, so it is cheap enough to call within a request."""
     if len(content) > MAX_FILE_BYTES:
         raise InvalidImageError(f"The file is larger than {MAX_FILE_MEGABYTES} MB.")
 
@@ -56,7 +56,7 @@ def compute_content_hash(content: bytes) -> str:
 
 
 def store_image(content: bytes, photo_directory: Path) -> StoredImage:
-    """Writes both files to `photo_directory`, unless the same content was stored before."""
+    """Write both files to `photo_directory`, unless the same content was stored before."""
     content_hash = compute_content_hash(content)
     photo_path = photo_directory / build_photo_file_name(content_hash)
     thumbnail_path = photo_directory / build_thumbnail_file_name(content_hash)

@@ -10,17 +10,18 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import subqueryload
 
 from smultron.core.errors import ApiError
+from smultron.places.cache import SingleValueCache
 from smultron.places.models import Place, PlacePhoto, PlaceTombstone
 from smultron.places.schemas import CatalogueChanges
 from smultron.places.serialization import serialize_place
-from smultron.places.versions import Version, VersionedCache, read_version
+from smultron.places.versions import Version, read_version
 
 SNAPSHOT_GZIP_LEVEL = 6
 
 # One extra query for any number of places; `selectinload` would issue one per 500.
 WITH_PHOTOS = subqueryload(Place.photo_links).joinedload(PlacePhoto.photo, innerjoin=True)
 
-_snapshot_cache = VersionedCache[bytes]()
+_snapshot_cache = SingleValueCache[bytes]()
 
 
 async def get_listed_place(db_session: AsyncSession, place_id: str) -> Place:
@@ -45,6 +46,8 @@ async def get_gzipped_snapshot(db_session: AsyncSession, version: Version) -> by
             lambda: gzip.compress(changes.model_dump_json().encode(), SNAPSHOT_GZIP_LEVEL)
         )
 
+    # Requests that wait for the cache must not hold the connections that its load needs.
+    await db_session.commit()
     return await _snapshot_cache.get_or_load(version, encode_snapshot)
 
 

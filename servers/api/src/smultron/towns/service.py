@@ -1,6 +1,8 @@
 """Searches the gazetteer together with the towns that only the catalogue names."""
 
 import asyncio
+import csv
+import time
 from collections import defaultdict
 from functools import cache, lru_cache
 from pathlib import Path
@@ -8,9 +10,9 @@ from pathlib import Path
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from smultron.core.settings import get_settings
+from smultron.core.settings import SettingsError, get_settings
+from smultron.places.cache import SingleValueCache
 from smultron.places.models import Place
-from smultron.places.versions import VersionedCache, read_version
 from smultron.towns.gazetteer import (
     BUNDLED_GAZETTEER_PATH,
     GazetteerTown,
@@ -21,14 +23,29 @@ from smultron.towns.search import TownIndex, build_search_key
 
 # In the mountains, a place can be this far from the town that it is listed under.
 MAX_PLACE_TO_TOWN_KM = 120
+# A new place's town becomes searchable within this time. In between, a search runs no query.
+REFRESH_INTERVAL_SECONDS = 30.0
 
-_index_cache = VersionedCache[TownIndex]()
+_index_cache = SingleValueCache[TownIndex]()
 
 
 async def search_towns(db_session: AsyncSession, query: str) -> list[GazetteerTown]:
-    version = await read_version(db_session)
-    index = await _index_cache.get_or_load(version, lambda: _load_index(db_session))
+    refresh_period = time.monotonic() // REFRESH_INTERVAL_SECONDS
+    index = await _index_cache.get_or_load(refresh_period, lambda: _load_index(db_session))
     return index.search(query)
+
+
+def check_gazetteer_setting() -> None:
+    """Raise a SettingsError unless the configured file, if any, is a gazetteer."""
+    path = get_settings().gazetteer_file
+    if path is None:
+        return
+    try:
+        _load_gazetteer(path)
+    except (KeyError, TypeError, ValueError, csv.Error) as error:
+        raise SettingsError(
+            f"SMULTRON_GAZETTEER_FILE: {path} was not written by `smultron towns convert`."
+        ) from error
 
 
 def find_nearest_town(lat: float, lon: float) -> GazetteerTown:
@@ -55,7 +72,7 @@ async def _load_index(db_session: AsyncSession) -> TownIndex:
     return await asyncio.to_thread(_build_index, gazetteer_path, tuple(catalogue_towns))
 
 
-# Most catalogue changes, such as a new rating, leave the towns as they were.
+# Most refreshes find the towns as they were.
 @lru_cache(maxsize=1)
 def _build_index(
     gazetteer_path: Path, catalogue_towns: tuple[tuple[str, float, float, str], ...]

@@ -86,6 +86,9 @@
 .checkbox-grid {
   grid-template-columns: repeat(auto-fill, minmax(200px, 1fr));
 }
+.checkbox-grid legend {
+  float: none;
+}
 .language-grid {
   grid-template-columns: repeat(auto-fit, minmax(170px, 1fr));
 }
@@ -105,7 +108,7 @@
   background: var(--panel);
 }
 .sign-in-scene {
-  background: url('/static/scene.jpg') center / cover;
+  background: url('/static/scene.jpg') 72% center / cover;
 }
 [data-bs-theme='dark'] .sign-in-scene {
   background-image: url('/static/scene-dark.jpg');

@@ -166,6 +166,9 @@ main.container-xl {
 }
 
 @media (max-width: 860px) {
+  .page-heading > .thumbnail {
+    display: none;
+  }
   h1 {
     font-size: 24px;
   }

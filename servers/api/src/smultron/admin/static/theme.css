@@ -3,17 +3,17 @@
 @font-face {
   font-family: 'Familjen Grotesk';
   font-weight: 700;
-  src: url('/static/FamiljenGrotesk-Bold.ttf');
+  src: url('/static/FamiljenGrotesk-Bold.woff2');
 }
 @font-face {
   font-family: Inter;
   font-weight: 400;
-  src: url('Inter-Regular.woff2');
+  src: url('/static/Inter-Regular.woff2');
 }
 @font-face {
   font-family: Inter;
   font-weight: 500 700;
-  src: url('Inter-SemiBold.woff2');
+  src: url('/static/Inter-SemiBold.woff2');
 }
 
 :root,
@@ -61,10 +61,13 @@
 
 html {
   margin: 0;
-  scrollbar-gutter: stable;
+  scrollbar-gutter: auto;
   scroll-padding: 96px;
 }
 
+.container-xl {
+  --tblr-gutter-x: 32px;
+}
 body {
   --tblr-body-color: var(--text);
   --tblr-body-bg: var(--page);
@@ -116,6 +119,7 @@ code {
 }
 
 .btn {
+  flex: none;
   gap: 8px;
   min-height: 44px;
   font-size: 15px;
@@ -124,6 +128,9 @@ code {
 a.btn,
 a.btn:hover {
   color: var(--tblr-btn-color);
+}
+.btn:disabled {
+  border-color: var(--border);
 }
 .btn-primary {
   --tblr-btn-hover-bg: color-mix(in srgb, var(--primary) 88%, var(--text));
@@ -139,7 +146,14 @@ a.btn:hover {
 }
 .form-control.is-invalid,
 .form-select.is-invalid {
+  padding-right: 1rem;
   border-color: var(--error);
+}
+.form-select.is-invalid:not([multiple]):not([size]) {
+  --tblr-form-select-bg-icon: none;
+}
+.form-control.is-invalid {
+  background-image: none;
 }
 .form-control::file-selector-button {
   min-height: 42px;
@@ -157,7 +171,7 @@ a.btn:hover {
 .form-check-description {
   margin-top: 0;
 }
-.form-check-input {
+.form-check-input[type='checkbox'] {
   border-color: var(--text-secondary);
   border-radius: 6px;
 }
@@ -168,6 +182,9 @@ a.btn:hover {
 .table {
   margin: 0;
   color: var(--text);
+}
+.table > :not(caption) > * > * {
+  border-color: var(--border);
 }
 .table thead th {
   background: none;

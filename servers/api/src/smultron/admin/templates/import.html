@@ -81,7 +81,7 @@
       {% call(change) render_table("Changed places", ["Place", "Column", "Before", "After"], report.updated) %}
         {% for cell in change.cells %}
           <tr>
-            {% if loop.first %}<td rowspan="{{ loop.length }}" class="fw-bold">{{ change.name }}</td>{% endif %}
+            <td class="fw-bold">{{ change.name if loop.first }}</td>
             <td><code>{{ cell.column }}</code></td>
             <td class="text-secondary">{{ cell.before or "(empty)" }}</td>
             <td>{{ cell.after or "(empty)" }}</td>

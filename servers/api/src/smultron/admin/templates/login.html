@@ -19,7 +19,8 @@
       <div class="field">
         <label class="form-label" for="username">Email</label>
         <input class="form-control" id="username" name="username" type="email"
-               autocomplete="username" placeholder="name@example.com" required autofocus>
+               value="{{ request.state.typed_email }}" autocomplete="username"
+               placeholder="name@example.com" required autofocus>
       </div>
       <div class="field">
         <label class="form-label" for="password">Password</label>

@@ -41,7 +41,9 @@
               {% if loop.first %}<span class="label">Cover</span>{% endif %}
               {% if link.photo.is_illustration %}<span class="label">Illustration</span>{% endif %}
             </div>
-            <label class="form-label" for="credit-{{ loop.index }}">Credit for {{ link.photo_name }}</label>
+            <label class="form-label" for="credit-{{ loop.index }}">
+              Credit <span class="fw-normal text-secondary">for {{ link.photo_name }}</span>
+            </label>
             <div class="photo-controls">
               <input class="form-control" id="credit-{{ loop.index }}" name="credit"
                      value="{{ link.photo.credit or '' }}">

@@ -4,14 +4,26 @@ import * as v from '../treeShaken/valibot';
 import { readStoredValue, writeStoredValue } from './storage';
 
 export interface CachedCatalogue {
-  places: Place[];
+  placesById: ReadonlyMap<string, Place>;
   syncedAt: string;
+}
+
+export interface CatalogueCache {
+  /** Returns null if nothing is cached. Rejects if a chunk is missing or corrupt. */
+  read(): Promise<CachedCatalogue | null>;
+  /**
+   * Writes the chunks whose places have changed identity, and then the manifest, so an
+   * interrupted write leaves the old cache whole. Call it after `read`, one call at a time.
+   */
+  write(catalogue: CachedCatalogue): Promise<void>;
 }
 
 const MANIFEST_KEY = 'catalogue/manifest';
 const CHUNK_KEY_PREFIX = 'catalogue/chunk/';
 // Android cannot read an AsyncStorage value above about 2 MB. A character takes up to 3 bytes.
 const MAX_CHUNK_LENGTH = 250_000;
+// Every write merges the shorter chunks, which bounds the number of chunks.
+const MIN_REUSED_CHUNK_LENGTH = MAX_CHUNK_LENGTH / 2;
 
 const manifestSchema = v.object({
   version: v.literal(1),
@@ -21,9 +33,14 @@ const manifestSchema = v.object({
 });
 
 type Manifest = v.InferOutput<typeof manifestSchema>;
+type ChunkReference = Manifest['chunks'][number];
 
-function serializeChunks(places: Place[]): string[] {
-  const chunks: string[][] = [];
+interface StoredChunk extends ChunkReference {
+  places: Place[];
+}
+
+function serializeChunks(places: Place[]): { places: Place[]; json: string }[] {
+  const chunks: { place: Place; json: string }[][] = [];
   let chunkLength = Infinity;
 
   for (const place of places) {
@@ -32,57 +49,81 @@ function serializeChunks(places: Place[]): string[] {
       chunks.push([]);
       chunkLength = 0;
     }
-    chunks.at(-1)?.push(json);
+    chunks.at(-1)?.push({ place, json });
     chunkLength += json.length;
   }
 
-  return chunks.map((placeJsons) => `[${placeJsons.join(',')}]`);
+  return chunks.map((entries) => ({
+    places: entries.map(({ place }) => place),
+    json: `[${entries.map(({ json }) => json).join(',')}]`,
+  }));
 }
 
 async function readChunk(
   storage: KeyValueStorage,
-  { key, length }: Manifest['chunks'][number],
-): Promise<Place[]> {
+  { key, length }: ChunkReference,
+): Promise<StoredChunk> {
   const json = await storage.getItem(key);
   if (json?.length !== length) {
     throw new Error(`Catalogue chunk key=${key} has length=${json?.length}, expected ${length}.`);
   }
 
-  return JSON.parse(json) as Place[];
+  return { key, length, places: JSON.parse(json) as Place[] };
 }
 
-/** Returns null if nothing is cached. Rejects if a chunk is missing or corrupt. */
-export async function readCatalogueCache(
-  storage: KeyValueStorage,
-): Promise<CachedCatalogue | null> {
-  const manifest = await readStoredValue(storage, MANIFEST_KEY, manifestSchema);
-  if (!manifest) {
-    return null;
-  }
-
-  const chunks = await Promise.all(manifest.chunks.map((chunk) => readChunk(storage, chunk)));
-  return { places: chunks.flat(), syncedAt: manifest.syncedAt };
+function isChunkReusable(chunk: StoredChunk, placesById: CachedCatalogue['placesById']): boolean {
+  return (
+    chunk.length >= MIN_REUSED_CHUNK_LENGTH &&
+    chunk.places.every((place) => placesById.get(place.id) === place)
+  );
 }
 
-/** Writes new chunks and then the manifest, so an interrupted write leaves the old cache whole. */
-export async function writeCatalogueCache(
-  storage: KeyValueStorage,
-  { places, syncedAt }: CachedCatalogue,
-): Promise<void> {
-  const oldManifest = await readStoredValue(storage, MANIFEST_KEY, manifestSchema);
-  const generation = (oldManifest?.generation ?? 0) + 1;
-  const manifest: Manifest = { version: 1, generation, syncedAt, chunks: [] };
-
-  for (const [index, json] of serializeChunks(places).entries()) {
-    const key = `${CHUNK_KEY_PREFIX}${generation}/${index}`;
-    await storage.setItem(key, json);
-    manifest.chunks.push({ key, length: json.length });
-  }
-  await writeStoredValue(storage, MANIFEST_KEY, manifest);
-
-  const currentKeys = new Set(manifest.chunks.map((chunk) => chunk.key));
+async function removeOtherChunks(storage: KeyValueStorage, chunks: StoredChunk[]): Promise<void> {
+  const currentKeys = new Set(chunks.map((chunk) => chunk.key));
   const keys = await storage.getAllKeys();
+
   await storage.removeMany(
     keys.filter((key) => key.startsWith(CHUNK_KEY_PREFIX) && !currentKeys.has(key)),
   );
+}
+
+export function createCatalogueCache(storage: KeyValueStorage): CatalogueCache {
+  let generation = 0;
+  let storedChunks: StoredChunk[] = [];
+
+  async function read(): Promise<CachedCatalogue | null> {
+    const manifest = await readStoredValue(storage, MANIFEST_KEY, manifestSchema);
+    if (!manifest) {
+      return null;
+    }
+
+    generation = manifest.generation;
+    storedChunks = await Promise.all(manifest.chunks.map((chunk) => readChunk(storage, chunk)));
+    const places = storedChunks.flatMap((chunk) => chunk.places);
+    return {
+      placesById: new Map(places.map((place) => [place.id, place])),
+      syncedAt: manifest.syncedAt,
+    };
+  }
+
+  async function write({ placesById, syncedAt }: CachedCatalogue): Promise<void> {
+    const chunks = storedChunks.filter((chunk) => isChunkReusable(chunk, placesById));
+    const storedPlaces = new Set(chunks.flatMap((chunk) => chunk.places));
+    const unstoredPlaces = [...placesById.values()].filter((place) => !storedPlaces.has(place));
+
+    generation += 1;
+    for (const [index, { places, json }] of serializeChunks(unstoredPlaces).entries()) {
+      const key = `${CHUNK_KEY_PREFIX}${generation}/${index}`;
+      await storage.setItem(key, json);
+      chunks.push({ key, length: json.length, places });
+    }
+
+    const references = chunks.map(({ key, length }) => ({ key, length }));
+    const manifest: Manifest = { version: 1, generation, syncedAt, chunks: references };
+    await writeStoredValue(storage, MANIFEST_KEY, manifest);
+    storedChunks = chunks;
+    await removeOtherChunks(storage, chunks);
+  }
+
+  return { read, write };
 }

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { readResponse, type ApiClient } from '../api/client';
 import type { Place } from '../api/types';
 import type { KeyValueStorage } from '../platform/types';
-import { readCatalogueCache, writeCatalogueCache } from './catalogueCache';
+import { createCatalogueCache } from './catalogueCache';
 import { coalesceCalls } from './coalesceCalls';
 
 export interface CatalogueState {
@@ -34,6 +34,7 @@ export function createCatalogueStore({
   reportError,
   onStorageError,
 }: CatalogueDependencies): CatalogueStore {
+  const cache = createCatalogueCache(storage);
   let syncedAt: string | undefined;
   let isCacheRead = false;
   let isCacheOutdated = false;
@@ -47,18 +48,18 @@ export function createCatalogueStore({
     sync: coalesceCalls(syncCatalogue),
   }));
 
-  function setPlaces(placesById: Map<string, Place>): void {
+  function setPlaces(placesById: ReadonlyMap<string, Place>): void {
     store.setState({ status: 'ready', places: [...placesById.values()], placesById });
   }
 
   async function readCache(): Promise<void> {
     // A corrupt cache leaves `syncedAt` unset, so the whole catalogue is fetched again.
-    const cache = await readCatalogueCache(storage).catch(reportError);
+    const catalogue = await cache.read().catch(reportError);
     isCacheRead = true;
 
-    if (cache) {
-      syncedAt = cache.syncedAt;
-      setPlaces(new Map(cache.places.map((place) => [place.id, place])));
+    if (catalogue) {
+      syncedAt = catalogue.syncedAt;
+      setPlaces(catalogue.placesById);
     }
   }
 
@@ -80,7 +81,7 @@ export function createCatalogueStore({
 
   async function writeCache(): Promise<void> {
     if (isCacheOutdated && syncedAt !== undefined) {
-      await writeCatalogueCache(storage, { places: store.getState().places, syncedAt });
+      await cache.write({ placesById: store.getState().placesById, syncedAt });
       isCacheOutdated = false;
     }
   }

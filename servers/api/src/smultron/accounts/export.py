@@ -9,8 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from smultron.accounts import models, schemas
 from smultron.auth.models import UserSession
 from smultron.core.schemas import ApiModel
+from smultron.lists.reading import fetch_lists
 from smultron.lists.schemas import TripList
-from smultron.lists.service import fetch_lists
 from smultron.reviews.blocks import list_blocked_authors
 from smultron.reviews.moderation import list_submitted_reports
 from smultron.reviews.schemas import BlockedAuthor, Review, SubmittedReport
@@ -42,7 +42,7 @@ async def build_account_export(db_session: AsyncSession, user: models.User) -> A
         account=schemas.User.model_validate(user),
         is_editor=user.is_editor,
         sessions=[ExportedSession.model_validate(session) for session in sessions],
-        lists=[TripList.model_validate(item) for item in await fetch_lists(db_session, user.id)],
+        lists=await fetch_lists(db_session, user.id),
         reviews=await list_own_reviews(db_session, user.id),
         review_reports=await list_submitted_reports(db_session, user.id),
         blocked_authors=await list_blocked_authors(db_session, user.id),

@@ -9,7 +9,7 @@ from sqlalchemy import (
     Text,
     UniqueConstraint,
 )
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from smultron.core.database import Base
 from smultron.lists.rules import MAX_NAME_LENGTH, MAX_PLACES_PER_LIST, MAX_VISIT_MINUTES
@@ -64,7 +64,3 @@ class TripList(Base):
     deleted_at: Mapped[datetime | None]
     revision: Mapped[int]
     recent_mutation_ids: Mapped[list[str]] = mapped_column(ARRAY(Text))
-
-    items: Mapped[list[ListItem]] = relationship(
-        order_by=ListItem.position, cascade="all, delete-orphan", lazy="raise"
-    )

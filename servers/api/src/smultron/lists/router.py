@@ -2,8 +2,8 @@ from fastapi import APIRouter
 
 from smultron.auth.dependencies import CurrentUser
 from smultron.core.database import DatabaseSession
-from smultron.lists import service
-from smultron.lists.schemas import ListsResponse, ListsWrite, ListsWriteResult, TripList
+from smultron.lists import reading, service
+from smultron.lists.schemas import ListsResponse, ListsWrite, ListsWriteResult
 
 # 100 full lists with the longest place ids take about 0.6 MB.
 MAX_BODY_BYTES = 2 * 1024 * 1024
@@ -14,8 +14,7 @@ router = APIRouter(tags=["lists"])
 @router.get("/lists")
 async def get_lists(user: CurrentUser, db_session: DatabaseSession) -> ListsResponse:
     """Return all the caller's lists and tombstones."""
-    lists = await service.fetch_lists(db_session, user.id)
-    return ListsResponse(lists=[TripList.model_validate(trip_list) for trip_list in lists])
+    return ListsResponse(lists=await reading.fetch_lists(db_session, user.id))
 
 
 @router.put("/lists", max_body_size=MAX_BODY_BYTES)
@@ -24,5 +23,5 @@ async def put_lists(
 ) -> ListsWriteResult:
     """Write the given lists, leave the others untouched, and return them all."""
     rejected_lists = await service.write_lists(db_session, user.id, body.lists)
-    response = await get_lists(user, db_session)
-    return ListsWriteResult(lists=response.lists, rejected_lists=rejected_lists)
+    lists = await reading.fetch_lists(db_session, user.id)
+    return ListsWriteResult(lists=lists, rejected_lists=rejected_lists)

@@ -4,9 +4,8 @@ import uuid
 from collections.abc import Iterable, Sequence
 from datetime import UTC, datetime
 
-from sqlalchemy import select
+from sqlalchemy import delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from smultron.accounts.models import User
 from smultron.auth.sessions import build_unauthorized_error
@@ -31,26 +30,14 @@ REJECTION_MESSAGES: dict[RejectionCode, str] = {
 }
 
 
-async def fetch_lists(db_session: AsyncSession, user_id: uuid.UUID) -> Sequence[TripList]:
-    """Return the user's lists and tombstones, oldest first."""
-    result = await db_session.scalars(
-        select(TripList)
-        .where(TripList.user_id == user_id)
-        .order_by(TripList.created_at, TripList.id)
-        # One statement, so that a revision is never returned with another revision's items.
-        .options(joinedload(TripList.items))
-        .execution_options(populate_existing=True)
-    )
-    return result.unique().all()
-
-
 async def write_lists(
     db_session: AsyncSession, user_id: uuid.UUID, writes: Sequence[TripListWrite]
 ) -> list[RejectedList]:
     """Apply each acceptable write, and return the others. The caller commits."""
     await _lock_user(db_session, user_id)
-    lists_by_id = {trip_list.id: trip_list for trip_list in await fetch_lists(db_session, user_id)}
+    lists_by_id = await _load_lists(db_session, user_id)
     now = truncate_to_milliseconds(datetime.now(UTC))
+    applied_writes = []
     rejected_lists = []
 
     # Deletions go first, because they make room for the other lists of the same request.
@@ -70,9 +57,11 @@ async def write_lists(
         _apply_content(trip_list, write)
         _apply_version(trip_list, write, now)
         db_session.add(trip_list)
+        applied_writes.append(write)
 
     _assign_unique_names([item for item in lists_by_id.values() if item.deleted_at is None])
     await db_session.flush()
+    await _replace_items(db_session, user_id, applied_writes)
     return rejected_lists
 
 
@@ -81,6 +70,41 @@ async def _lock_user(db_session: AsyncSession, user_id: uuid.UUID) -> None:
     query = select(User.id).where(User.id == user_id).with_for_update(key_share=True)
     if await db_session.scalar(query) is None:
         raise build_unauthorized_error(f"User {user_id} was deleted during the request.")
+
+
+async def _load_lists(db_session: AsyncSession, user_id: uuid.UUID) -> dict[str, TripList]:
+    trip_lists = await db_session.scalars(
+        select(TripList)
+        .where(TripList.user_id == user_id)
+        .order_by(TripList.created_at, TripList.id)
+        .execution_options(populate_existing=True)
+    )
+    return {trip_list.id: trip_list for trip_list in trip_lists}
+
+
+async def _replace_items(
+    db_session: AsyncSession, user_id: uuid.UUID, writes: Sequence[TripListWrite]
+) -> None:
+    list_ids = [write.id for write in writes]
+    await db_session.execute(
+        delete(ListItem).where(ListItem.user_id == user_id, ListItem.list_id.in_(list_ids))
+    )
+
+    rows = [
+        {
+            "user_id": user_id,
+            "list_id": write.id,
+            "place_id": item.place_id,
+            "position": position,
+            "visit_minutes": item.visit_minutes,
+        }
+        for write in writes
+        if write.deleted_at is None
+        for position, item in enumerate(sorted(write.items, key=lambda item: item.position))
+    ]
+    if rows:
+        # Without `render_nulls`, each change between null and a number starts a new statement.
+        await db_session.execute(insert(ListItem).execution_options(render_nulls=True), rows)
 
 
 def _find_conflict(
@@ -120,18 +144,13 @@ def _create_list(user_id: uuid.UUID, write: TripListWrite, now: datetime) -> Tri
 
 
 def _apply_content(trip_list: TripList, write: TripListWrite) -> None:
-    """Copy the content of `write`. A changed name has no `name_key` until one is assigned."""
+    """Copy the name and departure. A changed name has no `name_key` until one is assigned."""
     is_deleted = write.deleted_at is not None
-    items = [] if is_deleted else sorted(write.items, key=lambda item: item.position)
 
     trip_list.name = "" if is_deleted else rules.normalize_name(write.name)
     if trip_list.name_key != rules.get_name_key(trip_list.name):
         trip_list.name_key = None
     trip_list.departure_at = None if is_deleted else write.departure_at
-    trip_list.items = [
-        ListItem(place_id=item.place_id, position=position, visit_minutes=item.visit_minutes)
-        for position, item in enumerate(items)
-    ]
 
 
 def _apply_version(trip_list: TripList, write: TripListWrite, now: datetime) -> None:

@@ -46,7 +46,7 @@ async def get_gzipped_snapshot(db_session: AsyncSession, version: Version) -> by
             lambda: gzip.compress(changes.model_dump_json().encode(), SNAPSHOT_GZIP_LEVEL)
         )
 
-    # Requests that wait for the cache must not hold the connections that its load needs.
+    # Frees the connection for other routes while this request waits for the cache.
     await db_session.commit()
     return await _snapshot_cache.get_or_load(version, encode_snapshot)
 

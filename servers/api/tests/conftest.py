@@ -76,6 +76,8 @@ def database(migrated_database, sql_connection):
     ]
     # TRUNCATE is far slower. The second pass removes the tombstones that the first one wrote.
     sql_connection.execute(";".join(statements * 2))
+    # Without tombstones, only a reset removes the places from the cached snapshot.
+    sql_connection.execute("SELECT reset_catalogue_version()")
 
 
 @pytest.fixture

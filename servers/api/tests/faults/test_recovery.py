@@ -1,5 +1,5 @@
 import asyncio
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, closing
 from itertools import cycle
 
 import psutil
@@ -13,6 +13,7 @@ from tests.support.processes import wait_until
 from tests.support.realtime import receive_close_code, receive_event, subscribe
 
 UNAVAILABLE = (503, "service_unavailable")
+BROKER_POLL_INTERVAL_SECONDS = 1
 
 
 @pytest.fixture
@@ -78,6 +79,28 @@ async def test_a_database_crash_loses_no_mail(postgres, smtp_server, registratio
         await registration_load.wait_for_more_writes()
 
     assert set(registration_load.errors) == {UNAVAILABLE}
+    assert await find_lost_mails(postgres, smtp_server, registration_load) == set()
+
+
+@pytest.mark.parametrize("broker_table", ["kombu_message", "kombu_queue"])
+async def test_celery_survives_a_database_crash_during_a_broker_query(
+    postgres, smtp_server, registration_load, broker_table
+):
+    blocked_queries = (
+        f"SELECT pid FROM pg_locks WHERE NOT granted AND relation = '{broker_table}'::regclass"
+    )
+    initial_mail_count = len(smtp_server.messages)
+
+    async with registration_load:
+        await wait_until(lambda: len(smtp_server.messages) > initial_mail_count)
+        with closing(psycopg.connect(postgres.url)) as connection:
+            connection.execute(f"LOCK TABLE {broker_table}")
+            await wait_until(lambda: len(query_column(postgres, blocked_queries)) >= 3)
+            await asyncio.sleep(BROKER_POLL_INTERVAL_SECONDS)
+            async with database_outage(postgres):
+                await wait_until(lambda: registration_load.errors)
+        await registration_load.wait_for_more_writes()
+
     assert await find_lost_mails(postgres, smtp_server, registration_load) == set()
 
 

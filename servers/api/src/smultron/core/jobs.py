@@ -5,12 +5,16 @@ from typing import Any
 import structlog
 from celery import Celery
 from kombu.exceptions import OperationalError as BrokerError
+from kombu.transport import TRANSPORT_ALIASES
 from sqlalchemy.exc import SQLAlchemyError
 
 from smultron.core.database import CONNECTION_OPTIONS, get_database_url
 from smultron.core.settings import get_settings
 
 BROKER_TIMEOUT_SECONDS = 3
+DATABASE_TRANSPORT = "database"
+
+TRANSPORT_ALIASES[DATABASE_TRANSPORT] = "smultron.core.database_broker:Transport"
 
 logger = structlog.get_logger()
 
@@ -24,7 +28,8 @@ def build_celery_config() -> dict[str, Any]:
             "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
         }
     else:
-        broker_url = "sqla+" + get_database_url().render_as_string(hide_password=False)
+        database_url = get_database_url().render_as_string(hide_password=False)
+        broker_url = f"{DATABASE_TRANSPORT}+{database_url}"
         transport_options = {
             "pool_pre_ping": True,
             "connect_args": CONNECTION_OPTIONS,
@@ -34,7 +39,8 @@ def build_celery_config() -> dict[str, Any]:
         "broker_url": broker_url,
         "broker_transport_options": transport_options,
         "broker_connection_max_retries": None,
-        "task_publish_retry": False,
+        # The retry replaces a broken connection. A longer outage is left to the sweeps.
+        "task_publish_retry_policy": {"max_retries": 1, "interval_start": 0},
         "task_acks_late": True,
         "task_reject_on_worker_lost": True,
         "task_ignore_result": True,

@@ -8,6 +8,7 @@ from smultron.auth.dependencies import authenticate_request
 from smultron.core.database import DatabaseSession
 from smultron.places import service
 from smultron.places.schemas import CatalogueChanges
+from smultron.places.snapshot import get_gzipped_snapshot
 from smultron.places.versions import read_version
 
 router = APIRouter(tags=["places"], dependencies=[Depends(authenticate_request)])
@@ -28,9 +29,7 @@ async def list_place_changes(
             places=[], removed_place_ids=[], synced_at=version.updated_at, is_full_snapshot=False
         )
     if version.requires_full_snapshot(since):
-        return _build_json_response(
-            request, await service.get_gzipped_snapshot(db_session, version)
-        )
+        return _build_json_response(request, await get_gzipped_snapshot(db_session, version))
     return await service.read_changes(db_session, since)
 
 

@@ -1,7 +1,6 @@
 """Reads the catalogue for the app."""
 
 import asyncio
-import gzip
 from collections.abc import Sequence
 from datetime import datetime
 
@@ -10,18 +9,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import subqueryload
 
 from smultron.core.errors import ApiError
-from smultron.places.cache import SingleValueCache
 from smultron.places.models import Place, PlacePhoto, PlaceTombstone
 from smultron.places.schemas import CatalogueChanges
 from smultron.places.serialization import serialize_place
-from smultron.places.versions import Version, read_version
-
-SNAPSHOT_GZIP_LEVEL = 6
+from smultron.places.versions import read_version
 
 # One extra query for any number of places; `selectinload` would issue one per 500.
 WITH_PHOTOS = subqueryload(Place.photo_links).joinedload(PlacePhoto.photo, innerjoin=True)
-
-_snapshot_cache = SingleValueCache[bytes]()
 
 
 async def get_listed_place(db_session: AsyncSession, place_id: str) -> Place:
@@ -35,20 +29,6 @@ async def get_listed_place(db_session: AsyncSession, place_id: str) -> Place:
 def build_place_not_found_error(place_id: str) -> ApiError:
     detail = f"No listed place has the id {place_id!r}."
     return ApiError(404, "place_not_found", "This place is no longer listed.", detail)
-
-
-async def get_gzipped_snapshot(db_session: AsyncSession, version: Version) -> bytes:
-    """Return the whole catalogue as gzipped JSON, encoded once per version and process."""
-
-    async def encode_snapshot() -> bytes:
-        changes = await read_changes(db_session, since=None)
-        return await asyncio.to_thread(
-            lambda: gzip.compress(changes.model_dump_json().encode(), SNAPSHOT_GZIP_LEVEL)
-        )
-
-    # Frees the connection for other routes while this request waits for the cache.
-    await db_session.commit()
-    return await _snapshot_cache.get_or_load(version, encode_snapshot)
 
 
 async def read_changes(db_session: AsyncSession, since: datetime | None) -> CatalogueChanges:

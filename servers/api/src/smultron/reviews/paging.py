@@ -4,7 +4,9 @@ import uuid
 from datetime import UTC, datetime, timedelta
 from typing import Any
 
-from sqlalchemy import Select, bindparam, exists, false, func, select, true, tuple_, union_all
+from pydantic import TypeAdapter
+from sqlalchemy import Select, Text, bindparam, exists, func, select, tuple_
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from smultron.places.models import Place
@@ -22,9 +24,11 @@ EPOCH = datetime.fromtimestamp(0, UTC)
 MICROSECOND = timedelta(microseconds=1)
 FIRST_PAGE_KEY = (datetime.max.replace(tzinfo=UTC), uuid.UUID(int=0))
 
+REVIEW_LIST_ADAPTER = TypeAdapter(list[schemas.Review])
+
 
 def _build_page_query() -> Select[*tuple[Any, ...]]:
-    """Return a query with one row per review, or one row without a review, per listed place."""
+    """Return a query with one row if the place is listed, and none otherwise."""
     place_id = bindparam("place_id", type_=Place.id.type)
     viewer_id = bindparam("viewer_id", type_=Review.user_id.type)
     cursor_key = tuple_(
@@ -35,31 +39,30 @@ def _build_page_query() -> Select[*tuple[Any, ...]]:
         AuthorBlock.blocker_id == viewer_id, AuthorBlock.author_id == Review.user_id
     )
 
-    visible_reviews = (
-        SELECT_REVIEWS.add_columns(false().label("is_own_review"))
-        .where(Review.place_id == place_id, ~Review.is_hidden, ~is_blocked)
+    page = (
+        SELECT_REVIEWS.where(Review.place_id == place_id, ~Review.is_hidden, ~is_blocked)
         .where(tuple_(Review.created_at, Review.id) < cursor_key)
         .order_by(Review.created_at.desc(), Review.id.desc())
         # The additional row shows whether another page follows.
         .limit(PAGE_SIZE + 1)
+        .subquery()
     )
-    own_review = SELECT_REVIEWS.add_columns(true()).where(
+    # Pydantic parses one JSON text faster than psycopg and SQLAlchemy decode the same rows.
+    reviews_json = func.json_agg(
+        aggregate_order_by(page.table_valued(), page.c.created_at.desc(), page.c.id.desc())
+    ).cast(Text)
+    own_review = SELECT_REVIEWS.where(
         Review.place_id == place_id, Review.user_id == viewer_id
-    )
-    reviews = union_all(visible_reviews, own_review).subquery()
-    counts_by_rating = (
-        select(func.json_object_agg(RatingCount.rating, RatingCount.review_count))
-        .where(RatingCount.place_id == place_id)
-        .scalar_subquery()
-        .label("counts_by_rating")
-    )
+    ).subquery()
+    counts_by_rating = func.json_object_agg(RatingCount.rating, RatingCount.review_count)
 
-    return (
-        select(Place.average_rating, Place.review_count, counts_by_rating, reviews)
-        .outerjoin_from(Place, reviews, true())
-        .where(Place.id == place_id, ~Place.is_archived)
-        .order_by(reviews.c.created_at.desc(), reviews.c.id.desc())
-    )
+    return select(
+        Place.average_rating,
+        Place.review_count,
+        select(reviews_json).label("reviews_json"),
+        select(func.row_to_json(own_review.table_valued())).label("own_review"),
+        select(counts_by_rating).where(RatingCount.place_id == place_id).label("counts_by_rating"),
+    ).where(Place.id == place_id, ~Place.is_archived)
 
 
 PAGE_QUERY = _build_page_query()
@@ -69,7 +72,8 @@ async def get_review_page(
     db_session: AsyncSession, *, place_id: str, viewer_id: uuid.UUID, cursor: str | None
 ) -> schemas.ReviewPage:
     cursor_created_at, cursor_id = _decode_cursor(cursor) if cursor else FIRST_PAGE_KEY
-    result = await db_session.execute(
+    connection = await db_session.connection()
+    result = await connection.execute(
         PAGE_QUERY,
         {
             "place_id": place_id,
@@ -78,20 +82,19 @@ async def get_review_page(
             "cursor_id": cursor_id,
         },
     )
-    rows = result.all()
-    if not rows:
+    row = result.one_or_none()
+    if row is None:
         raise build_place_not_found_error(place_id)
 
-    reviews = [schemas.Review.model_validate(row) for row in rows if row.is_own_review is False]
-    own_row = next((row for row in rows if row.is_own_review), None)
-    counts_by_rating = rows[0].counts_by_rating or {}
+    reviews = REVIEW_LIST_ADAPTER.validate_json(row.reviews_json or "[]")
+    counts_by_rating = row.counts_by_rating or {}
 
     return schemas.ReviewPage(
         reviews=reviews[:PAGE_SIZE],
-        own_review=schemas.Review.model_validate(own_row) if own_row else None,
+        own_review=row.own_review,
         summary=schemas.RatingSummary(
-            average_rating=rows[0].average_rating,
-            review_count=rows[0].review_count,
+            average_rating=row.average_rating,
+            review_count=row.review_count,
             rating_counts=[
                 counts_by_rating.get(str(rating), 0) for rating in range(MIN_RATING, MAX_RATING + 1)
             ],

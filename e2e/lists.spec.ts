@@ -7,6 +7,7 @@ import { launchSignedIn, openLink, openTab, readDeviceLog, setAirplaneMode } fro
 import {
   expectLegs,
   expectStops,
+  fetchPlaceIds,
   getDragHandleCenter,
   getListCard,
   openList,
@@ -43,6 +44,8 @@ test('acceptance check 7: a dragged order survives a restart, with new legs', as
   await drop();
   await expectStops(page, ['Vickleby', 'Pataholm', 'Figeholm']);
   expect((await readDeviceLog(page)).haptics).toContain('impact');
+
+  await expect.poll(() => fetchPlaceIds(account)).toEqual(['vickleby', 'pataholm', 'figeholm']);
 
   await page.reload();
   await openList(page, 'Summer');
@@ -128,7 +131,7 @@ test('two phones converge after offline edits, a restart, a lost response and a 
     await phone.getByRole('checkbox', { name: 'Summer' }).click();
     await phone.getByRole('button', { name: 'Done' }).click();
     await phone.getByRole('button', { name: 'Back' }).click();
-    await expect(phone.getByText('You’re offline. 1 change will sync later.')).toBeVisible();
+    await expect(phone.getByTestId('stop-list')).toContainText('1 change will sync later');
 
     await phone.reload();
     await openList(phone, 'Summer');

@@ -32,6 +32,12 @@ export async function putLists(account: TestAccount, fixtures: ListFixture[]) {
   expect(result.rejectedLists).toEqual([]);
 }
 
+export async function fetchPlaceIds(account: TestAccount) {
+  const { lists } = await readResponse(createAccountClient(account).GET('/lists'));
+
+  return lists.flatMap((list) => list.items.map((item) => item.placeId));
+}
+
 export function getListCard(page: Page, name: string) {
   return page.getByRole('button', { name: new RegExp(`^${name}, `) });
 }
@@ -81,9 +87,9 @@ export async function startTouchDrag(page: Page, from: Point, to: Point) {
 }
 
 export async function getDragHandleCenter(page: Page, placeId: string): Promise<Point> {
-  const handle = page.getByTestId(`drag-handle-${placeId}`);
-  // A trial click waits until the sheet has stopped moving.
-  await handle.click({ trial: true });
+  const handle = (await page.getByTestId(`drag-handle-${placeId}`).elementHandle())!;
+  await expect(page.getByTestId(`drag-handle-${placeId}`)).toBeInViewport();
+  await handle.waitForElementState('stable');
   const box = (await handle.boundingBox())!;
 
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };

@@ -13,11 +13,12 @@ import type { StopActions } from './useStopActions';
 interface StopCellProps {
   stop: TripStop;
   actions: StopActions;
+  canStartDrag: () => boolean;
   onPress: (placeId: string) => void;
 }
 
 /** The unit that is dragged: a stop, and the leg that leaves it. */
-export function StopCell({ stop, actions, onPress }: StopCellProps): ReactElement {
+export function StopCell({ stop, actions, canStartDrag, onPress }: StopCellProps): ReactElement {
   const { t } = useTranslation('lists');
   const styles = useStyles();
   const isDragged = useIsActive();
@@ -31,7 +32,12 @@ export function StopCell({ stop, actions, onPress }: StopCellProps): ReactElemen
           onRemove={() => actions.removeStop(item.placeId)}
           actionStyle={styles.swipeAction}
         >
-          <StopRow stop={stop} actions={actions} onPress={() => onPress(item.placeId)} />
+          <StopRow
+            stop={stop}
+            actions={actions}
+            canStartDrag={canStartDrag}
+            onPress={() => onPress(item.placeId)}
+          />
         </SwipeToRemove>
       </View>
       <View style={[styles.legSlot, isDragged && styles.hidden]}>
@@ -43,7 +49,7 @@ export function StopCell({ stop, actions, onPress }: StopCellProps): ReactElemen
 
 const useStyles = createThemedStyles((colors) => ({
   lifted: { borderRadius: radii.md, backgroundColor: colors.elevated, boxShadow: shadows.floating },
-  swipeAction: { marginRight: spacing.lg },
+  swipeAction: { marginVertical: spacing.xs, marginRight: spacing.lg },
   legSlot: { minHeight: spacing.md },
   hidden: { opacity: 0 },
 }));

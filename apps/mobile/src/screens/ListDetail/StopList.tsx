@@ -1,6 +1,5 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { type ReorderableListCellAnimations } from 'react-native-reorderable-list';
 
 import { ListProblemBanners, SyncStatusBanner } from '../../components/lists/SyncNotices';
@@ -10,9 +9,9 @@ import { useCatalogue } from '../../hooks/useServices';
 import { spacing } from '../../theme';
 import { StopCell } from './StopCell';
 import { StopListFooter } from './StopListFooter';
-import { DRAG_HANDLE_WIDTH } from './StopRow';
 import { StopSheet } from './StopSheet';
 import { TripTools } from './TripTools';
+import { useDragGesture } from './useDragGesture';
 import { useStopActions } from './useStopActions';
 
 const CELL_ANIMATIONS: ReorderableListCellAnimations = { opacity: 1 };
@@ -29,12 +28,7 @@ export function StopList({ list, trip, coveredHeight }: StopListProps): ReactEle
   const actions = useStopActions(list);
   const [selectedPlaceId, setSelectedPlaceId] = useState<string | null>(null);
   const selectedStop = trip.stops.find((stop) => stop.item.placeId === selectedPlaceId);
-
-  // Outside the column of drag handles, a touch scrolls, swipes a row or navigates back.
-  const panGesture = useMemo(
-    () => Gesture.Pan().hitSlop({ right: 0, width: DRAG_HANDLE_WIDTH }),
-    [],
-  );
+  const { panGesture, isTouchActive } = useDragGesture();
 
   return (
     <>
@@ -43,7 +37,12 @@ export function StopList({ list, trip, coveredHeight }: StopListProps): ReactEle
         data={hasCatalogue ? trip.stops : []}
         keyExtractor={(stop) => stop.item.placeId}
         renderItem={({ item }) => (
-          <StopCell stop={item} actions={actions} onPress={setSelectedPlaceId} />
+          <StopCell
+            stop={item}
+            actions={actions}
+            canStartDrag={isTouchActive}
+            onPress={setSelectedPlaceId}
+          />
         )}
         onReorder={({ from, to }) => actions.moveStop(from, to)}
         // @ts-expect-error The list needs this builder type, which gesture-handler 3 has renamed.

@@ -14,17 +14,17 @@ import { usePlaceName } from '../../hooks/useTrip';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { StopNumber } from './StopNumber';
 import { StopStatus } from './StopStatus';
+import { DRAG_HANDLE_WIDTH } from './useDragGesture';
 import type { StopActions } from './useStopActions';
-
-export const DRAG_HANDLE_WIDTH = 48;
 
 interface StopRowProps {
   stop: TripStop;
   actions: StopActions;
+  canStartDrag: () => boolean;
   onPress: () => void;
 }
 
-export function StopRow({ stop, actions, onPress }: StopRowProps): ReactElement {
+export function StopRow({ stop, actions, canStartDrag, onPress }: StopRowProps): ReactElement {
   const { t } = useTranslation('lists');
   const styles = useStyles();
   const getPlaceName = usePlaceName();
@@ -66,7 +66,7 @@ export function StopRow({ stop, actions, onPress }: StopRowProps): ReactElement 
         aria-hidden
         tabIndex={-1}
         testID={`drag-handle-${placeId}`}
-        onPressIn={startDrag}
+        onPressIn={() => canStartDrag() && startDrag()}
         style={styles.dragHandle}
       >
         <Icon icon={faGripLines} size={17} color="textSecondary" />

@@ -102,7 +102,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.elevated,
   },
-  swipeAction: { borderRadius: radii.lg },
+  swipeAction: { margin: 1, borderRadius: radii.lg },
   collage: { height: COLLAGE_HEIGHT },
   texts: {
     paddingVertical: spacing.md,

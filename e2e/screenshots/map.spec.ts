@@ -51,6 +51,14 @@ test('map with a position', async ({ page }) => {
   await captureMap(page, 'map-gems-offline');
 });
 
+test('map at street level', async ({ page }) => {
+  await launchSignedIn(page, await createTestAccount(), {
+    location: { permission: 'granted', position: FAKE_POSITIONS.stockholm },
+  });
+  await expect(page.getByText(/within 50 km of you/)).toBeVisible();
+  await captureMap(page, 'map-city');
+});
+
 test('map filters', async ({ page }) => {
   await launchSignedIn(page, await createTestAccount(), GRANTED);
   await selectTown(page, 'Visby');

@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  summary: { flex: 1, paddingVertical: spacing.xs },
+  summary: { flex: 1, paddingVertical: spacing.sm },
   filterButton: { maxWidth: '45%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -64,7 +64,15 @@ describe('computeNearbyZoom', () => {
   });
 
   it('zooms out no further than the Nearby radius', () => {
-    expect(computeNearbyZoom(buildPlacesAt([300]), ORIGIN)).toBe(computeNearbyZoom([], ORIGIN));
+    expect(computeNearbyZoom(buildPlacesAt([5, 300]), ORIGIN)).toBeCloseTo(
+      computeNearbyZoom(buildPlacesAt([5, 50]), ORIGIN),
+    );
+  });
+
+  it('zooms out to the closest place when none is within the Nearby radius', () => {
+    expect(computeNearbyZoom(buildPlacesAt([200]), ORIGIN)).toBeLessThan(
+      computeNearbyZoom(buildPlacesAt([5, 50]), ORIGIN) - 2,
+    );
   });
 
   it('returns a finite zoom for a place at the origin', () => {

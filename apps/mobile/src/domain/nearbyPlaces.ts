@@ -51,17 +51,26 @@ export function countNearbyPlaces(places: readonly Place[], origin: Coordinates)
 }
 
 const FRAMED_PLACE_COUNT = 12;
+const CLOSEST_PLACE_MARGIN = 1.4;
 const MIN_FRAMED_RADIUS_KM = 1.5;
 /** About half the height of the map that the controls and the sheet leave visible, in points. */
 const FRAMED_RADIUS = 160;
 
 /**
- * Returns a zoom level that shows the places closest to `origin`: streets in a city, and the
- * whole of `NEARBY_RADIUS_KM` in the mountains.
+ * Returns a zoom level that shows the places closest to `origin`: streets in a city, at most
+ * `NEARBY_RADIUS_KM` in the countryside, and more only where no place is that close.
  */
 export function computeNearbyZoom(places: readonly Place[], origin: Coordinates): number {
-  const farthestEntry = sortByDistance(places, origin).slice(0, FRAMED_PLACE_COUNT).pop();
-  const radiusKm = Math.min(farthestEntry?.distanceKm ?? Infinity, NEARBY_RADIUS_KM);
+  const distancesKm = sortByDistance(places, origin)
+    .slice(0, FRAMED_PLACE_COUNT)
+    .map((entry) => entry.distanceKm);
+  const closestKm = distancesKm[0] ?? NEARBY_RADIUS_KM;
+  const farthestKm = Math.max(closestKm, ...distancesKm);
+  const radiusKm = Math.max(
+    MIN_FRAMED_RADIUS_KM,
+    Math.min(farthestKm, NEARBY_RADIUS_KM),
+    closestKm * CLOSEST_PLACE_MARGIN,
+  );
 
-  return computeZoom(origin.lat, Math.max(radiusKm, MIN_FRAMED_RADIUS_KM), FRAMED_RADIUS);
+  return computeZoom(origin.lat, radiusKm, FRAMED_RADIUS);
 }

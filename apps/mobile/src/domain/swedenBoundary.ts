@@ -1,6 +1,6 @@
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { Polygon } from 'geojson';
 
+import { booleanPointInPolygon } from '../treeShaken/turf';
 import type { Coordinates } from './geo';
 
 // Runs through open water and slightly outside the land border, so that an approximate position

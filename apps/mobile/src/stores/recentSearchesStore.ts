@@ -1,7 +1,7 @@
-import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '../platform/types';
+import * as v from '../treeShaken/valibot';
 import { readStoredValue, writeStoredValue } from './storage';
 
 const STORAGE_KEY = 'recentSearches';

@@ -92,7 +92,7 @@ function SkeletonRows() {
 }
 
 const styles = StyleSheet.create({
-  message: { alignItems: 'center', gap: spacing.xs, padding: spacing.xl },
+  message: { alignItems: 'center', gap: spacing.xs, padding: spacing.lg },
   messageText: { marginBottom: spacing.sm },
   skeleton: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   skeletonRow: {

@@ -49,7 +49,9 @@ export function PlaceSheetHeader(): ReactElement {
             <AppText
               variant="calloutStrong"
               color={tab === selectedTab ? 'primary' : 'textSecondary'}
-              numberOfLines={1}
+              isCentered
+              // Large text wraps between words, and shrinks rather than break inside one.
+              numberOfLines={t(`tabs.${tab}`).includes(' ') ? 2 : 1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={1.4}
             >

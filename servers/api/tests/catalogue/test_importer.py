@@ -1,3 +1,4 @@
+import asyncio
 import csv
 import io
 
@@ -181,3 +182,20 @@ async def test_xlsx_export_stores_a_formula_as_text(db_session):
 
     cell = load_workbook(io.BytesIO(content)).active["B2"]
     assert (cell.value, cell.data_type) == ("=1+1", "s")
+
+
+async def test_a_review_written_during_an_import_waits_and_is_counted(client, db_session):
+    await create_place(db_session, "p1")
+    review_requests = []
+
+    async def start_review_before_writing(percent):
+        if percent == 50:
+            request = client.post("/places/p1/reviews", json={"rating": 5, "text": ""})
+            review_requests.append(asyncio.create_task(request))
+            await asyncio.wait(review_requests, timeout=0.3)
+
+    await run_import(db_session, "id,name\np1,Renamed", report_progress=start_review_before_writing)
+    await asyncio.gather(*review_requests)
+
+    place = (await fetch_places(client))["p1"]
+    assert (place["name"], place["reviewCount"]) == ("Renamed", 1)

@@ -16,6 +16,12 @@ const NATIVE_ADAPTER_IMPORTS = {
   message: 'Only index.js imports native adapters. Use the adapters passed to <App>.',
 };
 
+const WHOLE_LIBRARY_IMPORTS = {
+  regex: '^valibot$',
+  message: 'Import from src/treeShaken/, which keeps the unused parts out of the bundle.',
+};
+const APP_PATTERNS = [DEV_IMPORTS, NATIVE_ADAPTER_IMPORTS, WHOLE_LIBRARY_IMPORTS];
+
 /** Forbids value imports from `forbiddenLayers` in the files of `layer`. */
 function restrictLayer(layer, forbiddenLayers, ...otherPatterns) {
   const layerImports = {
@@ -23,7 +29,7 @@ function restrictLayer(layer, forbiddenLayers, ...otherPatterns) {
     allowTypeImports: true,
     message: 'Imports run one way: screens, stores, api and platform, domain.',
   };
-  const patterns = [DEV_IMPORTS, NATIVE_ADAPTER_IMPORTS, layerImports, ...otherPatterns];
+  const patterns = [...APP_PATTERNS, layerImports, ...otherPatterns];
 
   return {
     files: [`${SOURCE}/${layer}/**`],
@@ -71,11 +77,9 @@ export default defineConfig(
   },
   {
     files: [`${SOURCE}/**`],
+    ignores: [`${SOURCE}/treeShaken/**`],
     rules: {
-      '@typescript-eslint/no-restricted-imports': [
-        'error',
-        { patterns: [DEV_IMPORTS, NATIVE_ADAPTER_IMPORTS] },
-      ],
+      '@typescript-eslint/no-restricted-imports': ['error', { patterns: APP_PATTERNS }],
     },
   },
   {

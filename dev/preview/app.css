@@ -37,3 +37,23 @@ input,
 textarea {
   outline: none;
 }
+
+/* A phone keeps a covered screen laid out. The web navigator collapses it, which resets its lists. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* A phone never scrolls a view that only clips. A browser does, to reveal a focused element. */
+[style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
+/* gesture-handler turns off touch scrolling for the whole reorderable list in a browser. */
+[data-testid='stop-list'] {
+  touch-action: pan-y !important;
+}
+
+[data-testid^='drag-handle-'] {
+  touch-action: none;
+}

@@ -141,6 +141,7 @@ test('all reviews and moderation', async ({ page }) => {
   await page.getByRole('button', { name: 'Options for the review' }).first().click();
   await captureScreenshots(page, 'review-options');
   await pressButton(page, /Report review/);
+  await expect(page.getByRole('button', { name: 'Shares personal details' })).toBeInViewport();
   await captureScreenshots(page, 'review-report');
 });
 
@@ -167,5 +168,7 @@ test('blocked authors', async ({ page }) => {
   await captureScreenshots(page, 'blocked-authors');
 
   await pressButton(page, /Unblock/);
+  await expect(page.getByText('Nobody is blocked')).toBeVisible();
+  await expect(page.getByText('is no longer blocked')).toBeHidden();
   await captureScreenshots(page, 'blocked-authors-empty');
 });

@@ -1,5 +1,6 @@
 """Assembles the FastAPI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -50,6 +51,8 @@ ROUTERS = [
 
 @asynccontextmanager
 async def manage_lifespan(_app: FastAPI) -> AsyncIterator[dict[str, Hub]]:
+    # Each full garbage collection would otherwise scan the imported modules, for about 100 ms.
+    gc.freeze()
     async with run_hub() as hub:
         yield {"hub": hub}
     await get_engine().dispose()

@@ -126,3 +126,12 @@ async def test_limits_mails_per_client(anonymous_client):
     ]
 
     assert [response.status_code for response in responses[-2:]] == [202, 429]
+
+
+@pytest.mark.parametrize("local_part", ["=?utf-8?q?other?=", "=?utf-8?q?a=0d=0abcc=3a_b?="])
+async def test_refuses_an_address_that_a_mail_header_would_decode(anonymous_client, local_part):
+    body = {"email": f"{local_part}@example.com"}
+
+    response = await anonymous_client.post("/auth/register", json=body)
+
+    assert get_error(response) == (422, "invalid_request")

@@ -14,6 +14,9 @@ def normalize_email(email: str) -> str:
     """Return the trimmed, lower-case ASCII form, or raise ValueError if it is no address."""
     # `test_environment` admits the .test domain, and skips the DNS lookup.
     validated = validate_email(email.strip(), allow_smtputf8=False, test_environment=True)
+    # Python's mail package decodes an RFC 2047 encoded word, so the mail would reach someone else.
+    if "=?" in validated.local_part:
+        raise ValueError('the part before the @-sign must not contain "=?"')
     return f"{validated.ascii_local_part}@{validated.ascii_domain}".lower()
 
 

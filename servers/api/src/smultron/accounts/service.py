@@ -36,7 +36,7 @@ async def get_user(db_session: AsyncSession, email: str, *, missing_status: int 
 
 
 async def update_account(db_session: AsyncSession, user: User, update: AccountUpdate) -> None:
-    await lock_user(db_session, user)
+    await lock_user(db_session, user.id)
     for name, value in update.model_dump(exclude_none=True, by_alias=False).items():
         setattr(user, name, value)
 
@@ -48,7 +48,7 @@ async def change_password(
     await enforce_rate_limit(db_session, PASSWORD_CHANGES_PER_USER, str(user.id))
 
     # The lock orders concurrent changes: the second one finds that its session has ended.
-    await lock_user(db_session, user)
+    await lock_user(db_session, user.id)
     session = await db_session.get(UserSession, session_id)
     if session is None:
         raise sessions.build_unauthorized_error("The session ended during the request.")
@@ -58,12 +58,14 @@ async def change_password(
 
     user.password_hash = await hash_password(change.new_password)
     session.password_reset_expires_at = None
-    await sessions.end_other_sessions(db_session, session)
+    # Deleting the codes waits for a redemption in progress, whose session then ends too.
     await links.delete_codes(db_session, user.email)
+    await sessions.end_other_sessions(db_session, session)
 
 
 async def delete_user(db_session: AsyncSession, user: User) -> None:
     """Delete the user. Foreign keys cascade to their sessions, lists and reviews."""
+    await lock_user(db_session, user.id)
     await outbox.delete_mails(db_session, user.email)
     await links.delete_codes(db_session, user.email)
     await delete_counters(db_session, [user.email, str(user.id)])
@@ -72,13 +74,16 @@ async def delete_user(db_session: AsyncSession, user: User) -> None:
     logger.info("account_deleted", user_id=str(user.id))
 
 
-async def lock_user(db_session: AsyncSession, user: User) -> None:
-    """Lock the user's row until commit, and reload `user` from it."""
+async def lock_user(db_session: AsyncSession, user_id: uuid.UUID) -> None:
+    """Lock the user's row until commit and reload its `User`, or raise a 401 ApiError.
+
+    Call it before locking any other row of that user, so that all writers lock in one order.
+    """
     locked_user = await db_session.get(
-        User, user.id, with_for_update={"key_share": True}, populate_existing=True
+        User, user_id, with_for_update={"key_share": True}, populate_existing=True
     )
     if locked_user is None:
-        raise sessions.build_unauthorized_error("The account was deleted during the request.")
+        raise sessions.build_unauthorized_error(f"User {user_id} was deleted during the request.")
 
 
 async def _check_current_password(password_hash: str, current_password: str | None) -> None:

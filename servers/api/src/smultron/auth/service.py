@@ -42,7 +42,7 @@ async def verify_credentials(
         raise _build_wrong_password_error()
 
     # A password change in the meantime ended all sessions, and must not be followed by a new one.
-    await lock_user(db_session, user)
+    await lock_user(db_session, user.id)
     if user.password_hash != verified_hash:
         raise _build_wrong_password_error()
 

@@ -7,8 +7,7 @@ from datetime import UTC, datetime
 from sqlalchemy import delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from smultron.accounts.models import User
-from smultron.auth.sessions import build_unauthorized_error
+from smultron.accounts.service import lock_user
 from smultron.lists import rules
 from smultron.lists.models import ListItem, TripList
 from smultron.lists.schemas import (
@@ -34,7 +33,8 @@ async def write_lists(
     db_session: AsyncSession, user_id: uuid.UUID, writes: Sequence[TripListWrite]
 ) -> list[RejectedList]:
     """Apply each acceptable write, and return the others. The caller commits."""
-    await _lock_user(db_session, user_id)
+    # Names and the list limit span several rows, so one user's writes run one at a time.
+    await lock_user(db_session, user_id)
     lists_by_id = await _load_lists(db_session, user_id)
     now = truncate_to_milliseconds(datetime.now(UTC))
     applied_writes = []
@@ -63,13 +63,6 @@ async def write_lists(
     await db_session.flush()
     await _replace_items(db_session, user_id, applied_writes)
     return rejected_lists
-
-
-async def _lock_user(db_session: AsyncSession, user_id: uuid.UUID) -> None:
-    """Serialise one user's writes, because names and the list limit span several rows."""
-    query = select(User.id).where(User.id == user_id).with_for_update(key_share=True)
-    if await db_session.scalar(query) is None:
-        raise build_unauthorized_error(f"User {user_id} was deleted during the request.")
 
 
 async def _load_lists(db_session: AsyncSession, user_id: uuid.UUID) -> dict[str, TripList]:

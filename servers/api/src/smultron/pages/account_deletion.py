@@ -68,9 +68,10 @@ async def confirm_deletion(
 ) -> HTMLResponse:
     try:
         link_code = await redeem_code(db_session, code, ["account_deletion"])
-        user = await get_user(db_session, link_code.email)
+        # Releases the code's row, because `delete_user` must lock the user first.
+        await db_session.commit()
+        await delete_user(db_session, await get_user(db_session, link_code.email))
     except ApiError:
         return page.render("deletion_form.html", 400, email="", error_code="invalid_link")
 
-    await delete_user(db_session, user)
     return page.render("message.html", message_key="account_deleted")

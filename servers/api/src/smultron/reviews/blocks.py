@@ -10,7 +10,7 @@ from smultron.accounts.models import User
 from smultron.core.errors import ApiError
 from smultron.reviews import schemas
 from smultron.reviews.models import AuthorBlock
-from smultron.reviews.queries import lock_user, try_lock_user
+from smultron.reviews.queries import lock_user_key, try_lock_user_key
 
 
 async def block_author(
@@ -23,8 +23,8 @@ async def block_author(
             "You can't block yourself.",
             f"authorId {author_id} is the caller's id.",
         )
-    await lock_user(db_session, blocker_id)
-    if not await try_lock_user(db_session, author_id):
+    await lock_user_key(db_session, blocker_id)
+    if not await try_lock_user_key(db_session, author_id):
         raise ApiError(
             404,
             "author_not_found",

@@ -13,7 +13,7 @@ from smultron.core.errors import ApiError
 from smultron.places.models import Place
 from smultron.reviews import schemas
 from smultron.reviews.models import ReportReason, Review, ReviewReport
-from smultron.reviews.queries import AUTHOR_LABEL, lock_user
+from smultron.reviews.queries import AUTHOR_LABEL, lock_user_key
 from smultron.reviews.service import build_review_not_found_error
 
 
@@ -34,7 +34,7 @@ async def report_review(
     db_session: AsyncSession, *, review_id: uuid.UUID, reporter_id: uuid.UUID, reason: ReportReason
 ) -> None:
     """Record a report. A second report by the same user replaces the reason of the first."""
-    await lock_user(db_session, reporter_id)
+    await lock_user_key(db_session, reporter_id)
     author_id = await db_session.scalar(
         select(Review.user_id)
         .where(Review.id == review_id, ~Review.is_hidden)

@@ -11,7 +11,7 @@ from smultron.core.errors import ApiError
 from smultron.places.service import get_listed_place
 from smultron.reviews import schemas
 from smultron.reviews.models import Review
-from smultron.reviews.queries import SELECT_REVIEWS, lock_user
+from smultron.reviews.queries import SELECT_REVIEWS, lock_user_key
 
 
 async def create_review(
@@ -25,7 +25,7 @@ async def create_review(
             f"User {author.id} has no display name.",
         )
     await get_listed_place(db_session, place_id)
-    await lock_user(db_session, author.id)
+    await lock_user_key(db_session, author.id)
 
     review_id = await db_session.scalar(
         insert(Review)

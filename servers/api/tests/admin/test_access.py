@@ -1,6 +1,7 @@
 import re
 import uuid
 
+from argon2 import PasswordHasher
 from starlette.routing import Route
 
 from tests.admin.console_client import is_sign_in_redirect, sign_in_to_console
@@ -31,6 +32,16 @@ async def test_an_editor_signs_in(console):
 
 async def test_a_wrong_password_is_refused(anonymous_client, editor):
     response = await sign_in_to_console(anonymous_client, editor.email, "wrong")
+
+    assert "belong to an editor" in response.text
+
+
+async def test_an_overlong_password_is_refused_before_it_is_hashed(
+    anonymous_client, editor, monkeypatch
+):
+    monkeypatch.delattr(PasswordHasher, "verify")
+
+    response = await sign_in_to_console(anonymous_client, editor.email, "a" * 129)
 
     assert "belong to an editor" in response.text
 

@@ -2,6 +2,7 @@
 
 import uuid
 
+from pydantic import ValidationError
 from sqlalchemy import select
 from starlette.requests import Request
 from starlette_admin.auth import AdminUser, AuthProvider
@@ -9,9 +10,9 @@ from starlette_admin.exceptions import LoginFailed
 
 from smultron.accounts.models import User
 from smultron.auth.models import UserSession
-from smultron.auth.schemas import normalize_email
+from smultron.auth.schemas import LoginRequest
 from smultron.auth.service import verify_credentials
-from smultron.auth.sessions import end_session, find_authentication, start_session
+from smultron.auth.sessions import end_session, start_session
 from smultron.core.database import open_session
 from smultron.core.errors import ApiError
 from smultron.core.rate_limits import get_client_key
@@ -26,16 +27,16 @@ class EditorAuthProvider(AuthProvider):
     ) -> None:
         request.state.typed_email = "".join(filter(str.isprintable, username))
         try:
-            email = normalize_email(username)
-        except ValueError as error:
+            credentials = LoginRequest(email=username, password=password)
+        except ValidationError as error:
             raise LoginFailed(REFUSAL_MESSAGE) from error
 
         async with open_session() as db_session:
             try:
                 user = await verify_credentials(
                     db_session,
-                    email=email,
-                    password=password,
+                    email=credentials.email,
+                    password=credentials.password,
                     client_key=await get_client_key(request),
                 )
             except ApiError as error:
@@ -45,11 +46,9 @@ class EditorAuthProvider(AuthProvider):
                 raise LoginFailed(REFUSAL_MESSAGE)
 
             tokens = await start_session(db_session, user)
-            authentication = await find_authentication(db_session, tokens.session_token)
             await db_session.commit()
 
-        if authentication is not None:
-            request.session[SESSION_ID_KEY] = str(authentication.session_id)
+        request.session[SESSION_ID_KEY] = str(tokens.session_id)
 
     async def authenticate(self, request: Request) -> AdminUser | None:
         """Runs on every request, so a revoked role or session takes effect at once."""

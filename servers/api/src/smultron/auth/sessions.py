@@ -32,6 +32,7 @@ SELECT_BY_SESSION_TOKEN = (
 
 @dataclass(frozen=True)
 class IssuedTokens:
+    session_id: uuid.UUID
     session_token: str
     refresh_token: str
     user: User
@@ -151,4 +152,4 @@ async def _issue_tokens(
         )
     )
     await db_session.flush()
-    return IssuedTokens(session_token, refresh_token, user, can_reset_password(session))
+    return IssuedTokens(session.id, session_token, refresh_token, user, can_reset_password(session))

@@ -55,6 +55,7 @@ def test_reads_a_cell(column, text, expected):
         ("website", "info@example.se", "not a web address"),
         ("hours_checked_at", "05/06/2026", "ambiguous"),
         ("hours_checked_at", "2026-02-30", "not a date in the calendar"),
+        ("hours_checked_at", "a" * 500 + "-" * 500, "too long for a date"),
         ("photos", "red-barn, blue-barn", "no photo named “blue-barn”"),
     ],
 )

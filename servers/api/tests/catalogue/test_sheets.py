@@ -21,6 +21,12 @@ def encode_workbook(*sheets):
     return output.getvalue()
 
 
+def encode_damaged_workbook():
+    """Overwrite the start of a compressed entry, which follows its name."""
+    before, name, after = encode_workbook([["id", "name"]]).partition(b"xl/workbook.xml")
+    return before + name + b"\xff" + after[1:]
+
+
 @pytest.mark.parametrize(
     "text",
     [
@@ -35,6 +41,19 @@ def test_reads_a_csv_variant_like_a_clean_file(text):
     sheet = read_sheet("places.csv", text.encode())
 
     assert ([row.cells for row in sheet.rows], sheet.errors) == ([EXPECTED_CELLS], [])
+
+
+@pytest.mark.parametrize(("separator", "tip"), [(",", "Early;"), (";", "Early,"), (";", "Early\n")])
+def test_a_cell_may_end_with_another_separator(separator, tip):
+    sheet = read_sheet("places.csv", f'id{separator}tip_en\np1{separator}"{tip}"'.encode())
+
+    assert ([row.cells["tip_en"] for row in sheet.rows], sheet.errors) == ([tip], [])
+
+
+def test_reads_the_carriage_return_that_excel_escapes():
+    content = encode_workbook([["id", "tip_en"], ["p1", "Two_x000D_\nlines"]])
+
+    assert read_sheet("places.xlsx", content).rows[0].cells["tip_en"] == "Two\r\nlines"
 
 
 def test_numbers_rows_as_a_spreadsheet_does():
@@ -81,6 +100,7 @@ def test_warns_about_an_unrelated_column():
         ("a.csv", lambda: bytes(MAX_FILE_BYTES + 1), "larger than 25 MB"),
         ("a.xlsx", lambda: b"id,name\np1,A", "not an Excel workbook"),
         ("a.xlsx", lambda: encode_workbook([["id", "name"], ["p1", "=A1"]]), "without results"),
+        ("a.xlsx", encode_damaged_workbook, "is damaged"),
         ("a.pdf", lambda: b"%PDF", "as .xlsx or .csv"),
     ],
 )

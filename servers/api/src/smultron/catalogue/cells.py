@@ -39,7 +39,7 @@ def split_list(text: str) -> list[str]:
 
 
 def parse_place_id(text: str) -> str:
-    return _parse_slug(_require(text), MAX_PLACE_ID_LENGTH)
+    return _parse_slug(_require_text(text), MAX_PLACE_ID_LENGTH)
 
 
 def parse_photo_name(text: str) -> str:
@@ -47,7 +47,7 @@ def parse_photo_name(text: str) -> str:
 
 
 def parse_required_line(text: str) -> str:
-    return _limit_length(" ".join(_require(text).split()), MAX_LINE_LENGTH)
+    return _limit_length(" ".join(_require_text(text).split()), MAX_LINE_LENGTH)
 
 
 def parse_optional_line(text: str) -> str | None:
@@ -59,7 +59,7 @@ def parse_paragraph(text: str) -> str | None:
 
 
 def parse_category(text: str) -> Category:
-    value = re.sub(r"[\s-]+", "_", _require(text).lower())
+    value = re.sub(r"[\s-]+", "_", _require_text(text).lower())
     try:
         return Category(value)
     except ValueError:
@@ -74,7 +74,7 @@ def parse_tags(text: str) -> list[Tag]:
 
 
 def parse_degrees(text: str) -> float:
-    match = _DEGREES.fullmatch(_require(text))
+    match = _DEGREES.fullmatch(_require_text(text))
     if match is None:
         raise ValueError(f"“{text}” is not a coordinate in Sweden. Write it like 56.8793.")
     return round(float(match[1].replace(",", ".")), COORDINATE_DECIMALS)
@@ -122,7 +122,7 @@ def parse_photo_names(text: str) -> list[str]:
     return list(dict.fromkeys(names))
 
 
-def _require(text: str) -> str:
+def _require_text(text: str) -> str:
     if not text:
         raise ValueError("This cannot be empty.")
     return text

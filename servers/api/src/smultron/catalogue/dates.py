@@ -9,6 +9,8 @@ MONTH_NAMES = (
 )  # fmt: skip
 # Accepts 29 February as a day of a yearly season.
 LEAP_YEAR = 2000
+# Bounds the backtracking of the patterns below.
+MAX_DATE_LENGTH = 40
 
 _MIDNIGHT_SUFFIX = re.compile(r"[T ]0?0:00(:00(\.0+)?)?Z?$")
 _YEAR_FIRST = re.compile(r"(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})")
@@ -21,6 +23,9 @@ _NUMERIC_MONTH_DAY = re.compile(r"(\d{2})-(\d{2})")
 
 def parse_date(text: str) -> date:
     """Accept 2027-06-25, 25.06.2027 and 25 June 2027; 01/02/2027 is rejected as ambiguous."""
+    if len(text) > MAX_DATE_LENGTH:
+        raise ValueError("The text is too long for a date. Write it like 2027-06-25.")
+
     text = _MIDNIGHT_SUFFIX.sub("", text)
     components = _match_date(text)
     if components is None:
@@ -42,6 +47,12 @@ def parse_month_day(text: str) -> str:
         return date(LEAP_YEAR, *month_day).strftime("%m-%d")
     except ValueError:
         raise ValueError(message) from None
+
+
+def is_ambiguous_month_day(text: str) -> bool:
+    """Return True for a day of the year, such as `01-06`, whose month could be either number."""
+    numeric = _NUMERIC_MONTH_DAY.fullmatch(text)
+    return numeric is not None and max(int(numeric[1]), int(numeric[2])) <= len(MONTH_NAMES)
 
 
 def format_month_day(month_day: str) -> str:

@@ -8,7 +8,12 @@ An exception is `2027-06-25: closed`. A `|` or a line break separates seasons an
 import re
 from itertools import combinations, pairwise
 
-from smultron.catalogue.dates import format_month_day, parse_date, parse_month_day
+from smultron.catalogue.dates import (
+    format_month_day,
+    is_ambiguous_month_day,
+    parse_date,
+    parse_month_day,
+)
 from smultron.places.hours import ALL_DAY, DAYS_PER_WEEK, HoursException, Interval, Season
 
 WEEKDAY_NAMES = ("Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday")
@@ -25,7 +30,7 @@ _SEASON_RULE = re.compile(r"([a-z][a-z,& -]*?):? (\d.*|all day|closed)")
 
 
 def parse_day_hours(text: str) -> list[Interval]:
-    text = _normalize(text)
+    text = _normalize_text(text)
     if text in _CLOSED_SPELLINGS:
         return []
     if text in _ALL_DAY_SPELLINGS:
@@ -76,12 +81,12 @@ def format_exceptions(exceptions: list[HoursException]) -> str:
     )
 
 
-def _normalize(text: str) -> str:
+def _normalize_text(text: str) -> str:
     return " ".join(text.translate(_DASHES).lower().split())
 
 
 def _split_entries(text: str) -> list[str]:
-    return [_normalize(entry) for entry in re.split(r"[|\n]", text) if entry.strip()]
+    return [_normalize_text(entry) for entry in re.split(r"[|\n]", text) if entry.strip()]
 
 
 def _parse_interval(text: str) -> Interval:
@@ -89,7 +94,7 @@ def _parse_interval(text: str) -> Interval:
     if len(times) != 2 or times[0] is None or times[1] is None:
         raise ValueError(f"“{text}” is not a time span. Write 10:00-16:00, all day or closed.")
     open_match, close_match = times[0], times[1]
-    open_time, close_time = _to_clock_time(open_match), _to_clock_time(close_match)
+    open_time, close_time = _convert_to_clock_time(open_match), _convert_to_clock_time(close_match)
 
     if open_time == "24:00":
         raise ValueError(f"“{text}” opens at 24:00. Write 00:00 on the following day.")
@@ -97,18 +102,22 @@ def _parse_interval(text: str) -> Interval:
         raise ValueError(f"“{text}” opens and closes at the same time. For 24 hours write all day.")
 
     has_one_meridiem = bool(open_match["meridiem"]) != bool(close_match["meridiem"])
-    # "10-4" probably ends in the afternoon, but read literally it runs past midnight.
-    may_omit_pm = (
-        close_time < open_time < "13:00"
-        and len(close_match["hour"]) == 1
-        and not close_match["meridiem"]
-    )
-    if has_one_meridiem or may_omit_pm:
-        raise ValueError(f"“{text}” is ambiguous. Use the 24-hour clock, like 10:00-16:00.")
+    # Read literally, "1-5" opens at night, and "10-4" and "11-10" run past midnight.
+    may_open_pm = _is_twelve_hour_spelling(open_match) and "01:00" <= open_time < "06:00"
+    may_close_pm = _is_twelve_hour_spelling(close_match) and close_time < open_time < "13:00"
+    if has_one_meridiem or may_open_pm or may_close_pm:
+        raise ValueError(f"“{text}” is ambiguous. Use the 24-hour clock, like 09:00-16:00.")
     return Interval(open=open_time, close=close_time)
 
 
-def _to_clock_time(match: re.Match[str]) -> str:
+def _is_twelve_hour_spelling(match: re.Match[str]) -> bool:
+    """Return True for "4", "4:30" and "10", and False for "04", "10:00" and "4pm"."""
+    if match["meridiem"] or match["hour"].startswith("0"):
+        return False
+    return len(match["hour"]) == 1 or not match["minute"]
+
+
+def _convert_to_clock_time(match: re.Match[str]) -> str:
     hour, minute, meridiem = int(match["hour"]), match["minute"] or "00", match["meridiem"]
     is_valid = 1 <= hour <= 12 if meridiem else hour < 24 or (hour, minute) == (24, "00")
     if not is_valid:
@@ -124,9 +133,14 @@ def _parse_season(text: str) -> Season:
         raise ValueError(
             f"“{text}” is not a season. Write it like 15 Jun to 15 Aug: mon-fri 10:00-17:00."
         )
+    first_day, last_day = match[1].strip(), match[2].strip()
+    if is_ambiguous_month_day(first_day) and is_ambiguous_month_day(last_day):
+        raise ValueError(
+            f"“{first_day} to {last_day}” is ambiguous. Name the months, like 1 Jun to 1 Sep."
+        )
     return Season(
-        first_day=parse_month_day(match[1].strip()),
-        last_day=parse_month_day(match[2].strip()),
+        first_day=parse_month_day(first_day),
+        last_day=parse_month_day(last_day),
         weekly=_parse_week(match[3].strip()),
     )
 

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Collection, Iterator
+from contextlib import suppress
 from dataclasses import dataclass, field
 from itertools import islice
 
@@ -56,13 +57,11 @@ def read_sheet(
     try:
         for table in read_candidate_tables(file_name, content):
             numbered_rows = enumerate(table, start=1)
-            for row_number, texts in islice(numbered_rows, MAX_HEADER_ROW_NUMBER):
-                names = _normalize_header(texts, columns)
-                if key_column in names and len(set(names) & set(columns)) > 1:
-                    header_count += 1
-                    sheet.extend(_check_header(file_name, row_number, names, columns))
-                    sheet.extend(_read_rows(file_name, numbered_rows, names, columns))
-                    break
+            if header := _find_header(numbered_rows, columns, key_column):
+                row_number, names = header
+                header_count += 1
+                sheet.extend(_check_header(file_name, row_number, names, columns))
+                sheet.extend(_read_rows(file_name, numbered_rows, names, columns))
     except UnreadableFileError as error:
         return Sheet(errors=[Problem(file_name=file_name, message=str(error))])
 
@@ -72,6 +71,19 @@ def read_sheet(
     elif not sheet.rows and not sheet.errors:
         sheet.errors.append(Problem(file_name=file_name, message="The file has only a header."))
     return sheet
+
+
+def _find_header(
+    numbered_rows: Iterator[tuple[int, list[str]]], columns: Collection[str], key_column: str
+) -> tuple[int, list[str]] | None:
+    """Consume the rows up to the header, and return its row number and column names."""
+    # Split at the wrong delimiter, a valid CSV file can appear to have an unclosed quote.
+    with suppress(UnreadableFileError):
+        for row_number, texts in islice(numbered_rows, MAX_HEADER_ROW_NUMBER):
+            names = _normalize_header(texts, columns)
+            if key_column in names and len(set(names) & set(columns)) > 1:
+                return row_number, names
+    return None
 
 
 def _normalize_header(texts: list[str], columns: Collection[str]) -> list[str]:
@@ -112,8 +124,10 @@ def _read_rows(
 ) -> Sheet:
     result = Sheet()
     for row_number, texts in numbered_rows:
+        if not "".join(texts).strip():
+            continue
         is_repeated_header = _normalize_header(texts[:3], columns) == names[:3]
-        if is_repeated_header or not "".join(texts).strip():
+        if is_repeated_header:
             continue
         if row_number > MAX_ROW_COUNT:
             raise UnreadableFileError(f"The file has more than {MAX_ROW_COUNT} rows.")

@@ -4,6 +4,7 @@ import csv
 import io
 import re
 import zipfile
+import zlib
 from collections.abc import Iterable, Iterator, Sequence
 from datetime import datetime, time
 from enum import StrEnum
@@ -27,6 +28,16 @@ XLSX_COLUMN_WIDTH = 22
 # leading apostrophes too makes the escape reversible.
 _FORMULA_START = re.compile(r"'*[=+\-@\t\r]")
 _END_MARKER = "\ud800"  # A lone surrogate cannot occur in decoded UTF-8.
+_DAMAGED_WORKBOOK_ERRORS = (
+    zipfile.BadZipFile,
+    zlib.error,
+    EOFError,
+    KeyError,
+    OSError,
+    ParseError,
+    RuntimeError,
+    ValueError,
+)
 
 Table = Iterator[list[str]]
 
@@ -132,7 +143,7 @@ def _read_worksheets(content: bytes) -> Iterator[Table]:
             sheets = _replace_formulas(sheets, _load_sheets(content, data_only=True))
     except UnreadableFileError:
         raise
-    except (zipfile.BadZipFile, KeyError, ValueError, OSError, ParseError) as error:
+    except _DAMAGED_WORKBOOK_ERRORS as error:
         raise UnreadableFileError("The file is not an Excel workbook, or is damaged.") from error
     return map(iter, sheets)
 
@@ -175,4 +186,5 @@ def _replace_formulas(
 def _format_cell(value: object) -> str:
     if isinstance(value, datetime) and value.time() == time.min:
         return value.date().isoformat()
-    return "" if value is None else str(value)
+    # Excel escapes a carriage return, and openpyxl leaves the escape in the text.
+    return "" if value is None else str(value).replace("_x000D_", "\r")

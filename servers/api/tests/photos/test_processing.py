@@ -38,6 +38,29 @@ def test_applies_the_exif_orientation(tmp_path):
     assert (image.width, image.height) == (300, 400)
 
 
+def test_applies_the_orientation_beside_a_malformed_exif_tag(tmp_path):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.XResolution] = 72
+    rational_entry, text_entry = b"\x01\x1a\x00\x05", b"\x01\x1a\x00\x02"
+    content = encode_image((400, 300), exif=exif).replace(rational_entry, text_entry)
+
+    image = store_image(content, tmp_path)
+
+    assert (image.width, image.height) == (300, 400)
+
+
+def test_refuses_a_malformed_orientation_tag(tmp_path):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Artist] = "A name"
+    one_value, four_values = b"\x01\x12\x00\x03\0\0\0\x01", b"\x01\x12\x00\x03\0\0\0\x04"
+    content = encode_image(exif=exif).replace(one_value, four_values)
+
+    with pytest.raises(InvalidImageError, match="damaged"):
+        store_image(content, tmp_path)
+
+
 def test_strips_metadata_from_both_files(tmp_path):
     exif = Image.Exif()
     exif[ExifTags.Base.Artist] = "private"

@@ -6,7 +6,7 @@ import uuid
 from dataclasses import dataclass
 from pathlib import Path
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
 
 from smultron.photos.urls import build_photo_file_name, build_thumbnail_file_name
 
@@ -20,6 +20,16 @@ JPEG_QUALITY = 84
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 # Part of the content hash: changing the output above requires a new value, as URLs are immutable.
 PIPELINE_VERSION = b"1"
+# `ImageOps.exif_transpose` also rewrites the other EXIF tags, and fails if one is malformed.
+TRANSPOSITIONS_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 class InvalidImageError(ValueError):
@@ -74,12 +84,16 @@ def store_image(content: bytes, photo_directory: Path) -> StoredImage:
 def _decode_for_display(content: bytes) -> Image.Image:
     original = open_image(content)
     try:
-        image = ImageOps.exif_transpose(original)
+        transposition = TRANSPOSITIONS_BY_ORIENTATION.get(
+            original.getexif().get(ExifTags.Base.Orientation, 1)
+        )
+        image = original if transposition is None else original.transpose(transposition)
         if image.mode == "I;16":
             # Pillow clips 16-bit samples instead of scaling them.
             image = image.point(lambda sample: sample / 256)
         image = image.convert("RGBA")
-    except (OSError, SyntaxError, ValueError) as error:
+    except Exception as error:
+        # Pillow has no one error class for bad data. An uncaught error leaves an upload pending.
         raise InvalidImageError("The image file is damaged.") from error
     image.thumbnail(DISPLAY_SIZE_PX, Image.Resampling.LANCZOS)
 

@@ -31,7 +31,6 @@ function Cell({ picker, text, label, columnCount, isSelected = false, onPress }:
     <Pressable
       role="button"
       aria-label={label}
-      aria-selected={isSelected}
       onPress={onPress}
       style={[styles.cell, { width: `${100 / columnCount}%` }]}
     >

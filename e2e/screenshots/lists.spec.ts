@@ -174,6 +174,24 @@ test('list detail: empty and deleted', async ({ page }) => {
   await captureScreenshots(page, 'list-detail-deleted');
 });
 
+test('lists: a place that did not fit', async ({ page }) => {
+  const account = await launchWithLists(page, [OLAND_TRIP]);
+  await openList(page, OLAND_TRIP.name);
+  await pressButton(page, 'Along the way');
+  await setAirplaneMode(page, true);
+  await page.getByRole('button', { name: /^Add / }).first().click();
+  await pressButton(page, 'Back');
+
+  const otherPlaceIds = Array.from({ length: 45 }, (_, index) => `other-${index}`);
+  await putLists(account, [
+    { ...OLAND_TRIP, placeIds: [...OLAND_TRIP.placeIds, ...otherPlaceIds] },
+  ]);
+  await setAirplaneMode(page, false);
+  await expect(page.getByTestId('stop-list')).toContainText('Not added');
+  await pressButton(page, 'Back');
+  await captureScreenshots(page, 'lists-overflow');
+});
+
 test('along the way', async ({ page }) => {
   await launchWithLists(page);
   await openList(page, OLAND_TRIP.name);

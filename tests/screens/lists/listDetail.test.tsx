@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPlace } from '../../support/places';
-import { openTab, pressButton, restartApp, settleApp } from '../../support/renderApp';
+import { openTab, pressButton, restartApp, setOnline, settleApp } from '../../support/renderApp';
+import { TRAVELLER } from '../../support/testPhone';
 import {
   BORGHOLM,
   buildList,
@@ -53,6 +54,19 @@ describe('legs', () => {
     expect(device.log.openedUrls).toEqual([
       'https://waze.com/ul?ll=56.8793%2C16.6563&navigate=yes',
     ]);
+  });
+
+  it('counts a navigated leg as one usage event', async () => {
+    const phone = await launchListDetail(STOPS);
+    phone.server.state.findAccount(TRAVELLER.email)!.user.shareUsage = true;
+    await setOnline(phone, false);
+    await setOnline(phone, true);
+
+    await pressButton('Navigate leg to Borgholm');
+    await pressButton('Waze');
+
+    const events = phone.server.requests.filter(({ body }) => body.includes('directions_opened'));
+    expect(events).toHaveLength(1);
   });
 });
 

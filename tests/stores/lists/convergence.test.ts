@@ -79,8 +79,9 @@ async function runScenario(steps: Step[]) {
       case 'add':
         return buildAddition(`added-${addedPlaces.length}`);
       case 'remove':
+        // The last places are the recent additions, which a repeated write would bring back.
         return placeIds.length > 0
-          ? { type: 'removePlace', placeId: pickItem(placeIds, valueChoice) }
+          ? { type: 'removePlace', placeId: pickItem(placeIds.slice(-2), valueChoice) }
           : null;
       case 'reorder':
         return { type: 'reorder', placeIds: [...placeIds].reverse() };

@@ -8,7 +8,7 @@ import { usePlatform } from '../../hooks/useServices';
 import type { MapViewProps } from '../../platform/map';
 import { useTheme } from '../../theme';
 
-interface RouteMapProps extends Pick<MapViewProps, 'padding' | 'places' | 'isInteractive'> {
+interface RouteMapProps extends Pick<MapViewProps, 'padding' | 'isInteractive'> {
   listName: string;
   stopPlaces: readonly Place[];
 }

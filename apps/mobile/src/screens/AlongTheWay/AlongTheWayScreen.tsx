@@ -37,7 +37,7 @@ function AlongTheWay({ list }: { list: TripList }): ReactElement {
   const trip = useTrip(list);
   const filters = useExplore((state) => state.filters);
   const setFilters = useExplore((state) => state.setFilters);
-  const { reachablePlaces, matchingPlaces, matchingDetours } = useDetours(trip.places, filters);
+  const { reachablePlaces, matchingDetours } = useDetours(trip.places, filters);
   const [isCategorySheetVisible, setIsCategorySheetVisible] = useState(false);
 
   return (
@@ -52,12 +52,7 @@ function AlongTheWay({ list }: { list: TripList }): ReactElement {
         ListHeaderComponent={
           <>
             <View style={styles.mapFrame}>
-              <RouteMap
-                listName={list.name}
-                stopPlaces={trip.places}
-                places={matchingPlaces}
-                isInteractive={false}
-              />
+              <RouteMap listName={list.name} stopPlaces={trip.places} isInteractive={false} />
             </View>
             <FilterChips filters={filters} onChange={setFilters} />
             {isListFull(list) && (
@@ -93,7 +88,7 @@ function RowDivider(): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   mapFrame: {
-    aspectRatio: 1.7,
+    aspectRatio: 2,
     overflow: 'hidden',
     marginHorizontal: spacing.lg,
     marginBottom: spacing.xs,

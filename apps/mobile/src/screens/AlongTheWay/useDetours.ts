@@ -9,7 +9,6 @@ import { useCatalogue } from '../../hooks/useServices';
 interface Detours {
   /** Every place along the route, whatever the filters. */
   reachablePlaces: Place[];
-  matchingPlaces: Place[];
   matchingDetours: Detour<Place>[];
 }
 
@@ -20,9 +19,9 @@ export function useDetours(stopPlaces: Place[], filters: PlaceFilters): Detours 
 
   return useMemo(() => {
     const reachablePlaces = detours.map((detour) => detour.place);
-    const matchingPlaces = filterPlaces(reachablePlaces, filters, now);
-    const matchingDetours = detours.filter((detour) => matchingPlaces.includes(detour.place));
+    const matchingPlaces = new Set(filterPlaces(reachablePlaces, filters, now));
+    const matchingDetours = detours.filter((detour) => matchingPlaces.has(detour.place));
 
-    return { reachablePlaces, matchingPlaces, matchingDetours };
+    return { reachablePlaces, matchingDetours };
   }, [detours, filters, now]);
 }

@@ -9,6 +9,9 @@ import type { Trip } from '../../domain/trip';
 import { useTripText } from '../../hooks/useTripText';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 
+// A longer name takes a smaller size, so that two lines hold it.
+const MAX_LARGE_TITLE_LENGTH = 32;
+
 interface TripHeaderData {
   name: string;
   trip: Trip;
@@ -32,7 +35,12 @@ export function TripHeader(): ReactElement | null {
     <View>
       <SheetHandle />
       <View style={styles.texts}>
-        <AppText variant="title" role="heading" numberOfLines={2}>
+        <AppText
+          variant={header.name.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
           {header.name}
         </AppText>
         <AppText variant="callout" color="textSecondary" maxFontSizeMultiplier={1.4}>

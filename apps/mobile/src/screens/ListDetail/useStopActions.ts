@@ -4,7 +4,7 @@ import { reorderItems } from 'react-native-reorderable-list';
 
 import type { Place, TripList } from '../../api/types';
 import { useListActions } from '../../hooks/useListActions';
-import { usePlatform, useUserServices } from '../../hooks/useServices';
+import { usePlatform } from '../../hooks/useServices';
 import { useStartNavigation } from '../../hooks/useStartNavigation';
 import { usePlaceName } from '../../hooks/useTrip';
 
@@ -19,7 +19,6 @@ export interface StopActions {
 export function useStopActions(list: TripList): StopActions {
   const { t } = useTranslation('lists');
   const { haptics } = usePlatform();
-  const { trackUsage } = useUserServices();
   const { editList, removePlace } = useListActions();
   const getPlaceName = usePlaceName();
   const startNavigation = useStartNavigation();
@@ -48,9 +47,6 @@ export function useStopActions(list: TripList): StopActions {
       editList(list.id, { type: 'setVisitMinutes', placeId, visitMinutes });
     },
 
-    navigateTo(place) {
-      trackUsage('directions_opened');
-      startNavigation(place);
-    },
+    navigateTo: (place) => startNavigation(place),
   };
 }

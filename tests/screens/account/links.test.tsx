@@ -98,6 +98,16 @@ describe('a sign-in link for another account', () => {
     expect(screen.getByText(OTHER_TRAVELLER.email)).toBeOnTheScreen();
   });
 
+  it('says when the switch fails', async () => {
+    const phone = await launchSignedIn();
+    await openLink(phone, createSignInUrl(phone, OTHER_TRAVELLER.email));
+    jest.spyOn(phone.platform.keychain, 'writeSecret').mockRejectedValue(new Error('I/O error'));
+
+    await pressButton('Switch account');
+
+    expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
+  });
+
   it('keeps the current account when the user declines', async () => {
     const phone = await launchSignedIn();
     await openLink(phone, createSignInUrl(phone, OTHER_TRAVELLER.email));

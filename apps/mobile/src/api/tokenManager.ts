@@ -2,6 +2,7 @@ import type { Keychain } from '../platform/types';
 import * as v from '../treeShaken/valibot';
 import { readResponse, type ApiClient } from './client';
 import { ApiError, ignoreRequestError } from './errors';
+import { createTaskQueue } from './taskQueue';
 import type { Transport } from './transport';
 import type { Session } from './types';
 
@@ -50,6 +51,8 @@ export function createTokenManager({
 }: TokenManagerDependencies): TokenManager {
   let tokens: Tokens | null = null;
   let pendingRefresh: Promise<void> | null = null;
+  // A keychain write takes time, and a refresh must not overwrite a sign-in or undo a sign-out.
+  const enqueueTokenChange = createTaskQueue();
 
   function requestRefresh(refreshToken: string): Promise<Session> {
     return readResponse(publicApi.POST('/auth/refresh', { body: { refreshToken } }));
@@ -78,45 +81,55 @@ export function createTokenManager({
     tokens = newTokens;
   }
 
+  async function discardRejectedTokens(rejectedTokens: Tokens): Promise<void> {
+    if (tokens === rejectedTokens) {
+      tokens = null;
+      onSessionRejected();
+      await keychain.deleteSecret();
+    }
+  }
+
   async function rotateTokens(oldTokens: Tokens): Promise<void> {
     try {
       const session = await requestRefresh(oldTokens.refreshToken);
-      if (tokens === oldTokens) {
-        await saveTokens(session);
-      }
+      await enqueueTokenChange(async () => {
+        if (tokens === oldTokens) {
+          await saveTokens(session);
+        }
+      });
     } catch (error) {
-      if (isUnauthorized(error) && tokens === oldTokens) {
-        tokens = null;
-        onSessionRejected();
-        await keychain.deleteSecret();
+      if (isUnauthorized(error)) {
+        await enqueueTokenChange(() => discardRejectedTokens(oldTokens));
       }
       throw error;
     }
   }
 
+  async function replaceTokens(session: Session): Promise<void> {
+    const oldTokens = tokens;
+    await saveTokens(session);
+    if (oldTokens) {
+      revoke(oldTokens);
+    }
+  }
+
+  async function clearTokens(): Promise<void> {
+    if (tokens) {
+      revoke(tokens);
+    }
+    tokens = null;
+    await keychain.deleteSecret();
+  }
+
   return {
     revoke,
+    replace: (session) => enqueueTokenChange(() => replaceTokens(session)),
+    clear: () => enqueueTokenChange(clearTokens),
 
     async restore(userId) {
       const result = v.safeParse(storedTokensSchema, await keychain.readSecret());
       tokens = result.success && result.output.userId === userId ? result.output : null;
       return tokens !== null;
-    },
-
-    async replace(session) {
-      const oldTokens = tokens;
-      await saveTokens(session);
-      if (oldTokens) {
-        revoke(oldTokens);
-      }
-    },
-
-    async clear() {
-      if (tokens) {
-        revoke(tokens);
-      }
-      tokens = null;
-      await keychain.deleteSecret();
     },
 
     getSessionToken(userId) {

@@ -1,5 +1,6 @@
 import { readResponse, type ApiClient } from '../api/client';
 import { ignoreRequestError } from '../api/errors';
+import { createTaskQueue } from '../api/taskQueue';
 import type { Schemas } from '../api/types';
 import { coalesceCalls } from './coalesceCalls';
 import type { Services } from './services';
@@ -23,6 +24,8 @@ export function createAccountActions(
   userStorage: UserStorage,
 ): AccountActions {
   const { updateUser, finishPasswordReset, endSession } = sessionStore.getState();
+  // Each response holds the whole account, so a late one would restore withdrawn consent.
+  const enqueueAccountRequest = createTaskQueue();
 
   async function syncAccount(): Promise<void> {
     const { pendingChanges } = settingsStore.getState();
@@ -38,8 +41,12 @@ export function createAccountActions(
     updateUser(user);
   }
 
-  async function changeDisplayName(displayName: string): Promise<void> {
-    updateUser(await readResponse(api.PATCH('/account', { body: { displayName } })));
+  const sync = coalesceCalls(() => enqueueAccountRequest(syncAccount).catch(ignoreRequestError));
+
+  function changeDisplayName(displayName: string): Promise<void> {
+    return enqueueAccountRequest(async () => {
+      updateUser(await readResponse(api.PATCH('/account', { body: { displayName } })));
+    });
   }
 
   async function changePassword(passwords: Schemas['PasswordChange']): Promise<void> {
@@ -48,11 +55,16 @@ export function createAccountActions(
   }
 
   async function signOut(): Promise<void> {
-    await Promise.all([endSession(), userStorage.erase(), platform.sharing.deleteSharedFiles()]);
+    // The session ends at once, and a failed cleanup step must not stop the others.
+    await Promise.allSettled([
+      endSession(),
+      userStorage.erase(),
+      platform.sharing.deleteSharedFiles(),
+    ]);
   }
 
   return {
-    sync: coalesceCalls(() => syncAccount().catch(ignoreRequestError)),
+    sync,
     changeDisplayName,
     changePassword,
     signOut,
@@ -63,7 +75,7 @@ export function createAccountActions(
       try {
         await changePassword({ newPassword });
       } finally {
-        await syncAccount().catch(ignoreRequestError);
+        await sync();
       }
     },
 
@@ -80,7 +92,7 @@ export function createAccountActions(
     async deleteAccount() {
       await readResponse(api.DELETE('/account'));
 
-      await Promise.all([signOut(), platform.imageCache.clear()]);
+      await Promise.allSettled([signOut(), platform.imageCache.clear()]);
       settingsStore.getState().reset();
 
       // Another user's unsynced edits on this phone are not this user's to delete.

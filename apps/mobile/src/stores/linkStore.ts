@@ -49,6 +49,11 @@ export function createLinkStore({
   const activeCodes = new Set<string>();
 
   return createStore<LinkState>((set, get) => {
+    async function startLinkSession(session: Session): Promise<void> {
+      await sessionStore.getState().startSession(session);
+      set({ signInLink: null });
+    }
+
     async function verifyCode(code: string): Promise<void> {
       set({ signInLink: { status: 'verifying' } });
       const session = await readResponse(publicApi.POST('/auth/link/verify', { body: { code } }));
@@ -58,7 +63,7 @@ export function createLinkStore({
       if (status === 'signedIn' && user?.id !== session.user.id) {
         set({ signInLink: { status: 'otherAccount', session } });
       } else {
-        await get().switchAccount(session);
+        await startLinkSession(session);
       }
     }
 
@@ -107,8 +112,14 @@ export function createLinkStore({
       },
 
       async switchAccount(session) {
-        await sessionStore.getState().startSession(session);
-        set({ signInLink: null });
+        // This hides the question: a second answer would revoke the session that the first started.
+        set({ signInLink: { status: 'verifying' } });
+        try {
+          await startLinkSession(session);
+        } catch (error) {
+          onStorageError(error);
+          set({ signInLink: { status: 'otherAccount', session } });
+        }
       },
 
       dismissSignInLink() {

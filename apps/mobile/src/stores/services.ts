@@ -78,7 +78,8 @@ export function hasUsageConsent({ sessionStore, settingsStore }: Services): bool
 
 /** Connects the stores to each other and to the device, and restores the stored session. */
 export function startServices(services: Services): Unsubscribe {
-  const { platform, i18n, deviceStore, linkStore, sessionStore, settingsStore } = services;
+  const { platform, i18n, deviceStore, feedbackStore, linkStore, sessionStore, settingsStore } =
+    services;
 
   function applySettings(): void {
     const { language } = settingsStore.getState().preferences;
@@ -107,6 +108,14 @@ export function startServices(services: Services): Unsubscribe {
         settingsStore.getState().adoptAccount(user);
       }
       applySettings();
+    }),
+    // A confirmation or an undo offer acts for the user to whom it was shown.
+    sessionStore.subscribe(({ status, user }, previousState) => {
+      const isSameSession = status === 'signedIn' && user?.id === previousState.user?.id;
+      if (previousState.status === 'signedIn' && !isSameSession) {
+        feedbackStore.getState().answerConfirmation(false);
+        feedbackStore.getState().dismissToast();
+      }
     }),
   ];
 

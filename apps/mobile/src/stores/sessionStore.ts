@@ -81,8 +81,9 @@ export function createSessionStore({
     async startSession(session) {
       const { user, canResetPassword } = session;
       await tokenManager.replace(session);
-      await saveUser(user);
+      // The previous user's services have lost their tokens, so they must stop before any I/O.
       set({ status: 'signedIn', user, canResetPassword });
+      await saveUser(user);
     },
 
     updateUser(user) {

@@ -26,8 +26,10 @@ export function startBackgroundSync(services: Services, userServices: UserServic
   function retryUnfinishedWork(): void {
     const hasPendingPreferences = Object.keys(settingsStore.getState().pendingChanges).length > 0;
     const hasPendingEdits = listsStore.getState().pendingEditCount > 0;
+    const hasFailedSync =
+      catalogueStore.getState().syncError !== null || listsStore.getState().syncError !== null;
 
-    if (catalogueStore.getState().syncError !== null || hasPendingEdits || hasPendingPreferences) {
+    if (hasFailedSync || hasPendingEdits || hasPendingPreferences) {
       syncAll();
     }
   }

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { FAKE_API_URL } from '../../../dev/fake-server/fakeServer';
+import { FakePager } from '../../../dev/fakes/FakePager';
 import { buildPlace } from '../../support/places';
 import { openLink, pressButton, restartApp, setOnline } from '../../support/renderApp';
 import { launchPlace } from './placeFixtures';
@@ -62,6 +63,16 @@ describe('content', () => {
     await pressButton('Enlarge picture 2 of 2');
 
     expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+  });
+
+  it('returns to the first photo when an editor replaces the photos', async () => {
+    const { server } = await launchPlace({ photos: [PHOTO, { ...PHOTO, url: '/photos/a.jpg' }] });
+    fireEvent(screen.UNSAFE_getByType(FakePager), 'indexChange', 1);
+    const photos = ['b', 'c', 'd'].map((name) => ({ ...PHOTO, url: `/photos/${name}.jpg` }));
+
+    server.state.savePlace({ ...server.state.getPlace('smogen')!, photos });
+
+    expect(await screen.findByText(/\/3$/)).toHaveTextContent(/1\/3$/);
   });
 
   it('shares a link to the place', async () => {

@@ -49,7 +49,12 @@ export function PlaceContent({ place }: { place: Place }): ReactElement {
           />
         }
       >
-        <PhotoCarousel place={place} scrollOffset={scrollOffset} />
+        <PhotoCarousel
+          // Changed photos start at the first page, because the old index may no longer exist.
+          key={place.photos.map(({ url }) => url).join()}
+          place={place}
+          scrollOffset={scrollOffset}
+        />
         <View style={styles.content}>
           <View style={styles.introduction}>
             <PlaceHeading place={place} />

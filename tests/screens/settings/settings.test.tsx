@@ -126,6 +126,25 @@ describe('Change password', () => {
     expect(getServerAccount(phone).password).toBe('another password');
   });
 
+  it('closes no other screen when the response arrives late', async () => {
+    const { server } = await openSettings();
+    await pressButton('Change password');
+    const handleRequest = server.fetch;
+    let sendResponse = () => {};
+    jest.spyOn(server, 'fetch').mockImplementationOnce(async (request) => {
+      await new Promise<void>((resolve) => (sendResponse = resolve));
+      return handleRequest(request);
+    });
+    await pressButton('Forgot it? Email me a link');
+    await pressButton('Back');
+    await pressButton('Privacy & data');
+
+    sendResponse();
+    await settleApp();
+
+    expect(screen.getByRole('heading', { name: 'Privacy & data' })).toBeOnTheScreen();
+  });
+
   it('shows an error for a wrong current password', async () => {
     await submitPasswords('wrong password');
 

@@ -24,11 +24,18 @@ export function ChangePasswordScreen({
   const { errors, isSubmitting } = form.formState;
   const showSubmitError = useSubmitError(form.setError, { wrong_password: 'currentPassword' });
 
+  function closeWithToast(message: string): void {
+    showToast({ message });
+    // The user may have left during the request, and goBack closes whichever screen is on top.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   const submit = form.handleSubmit(async (passwords) => {
     try {
       await account.changePassword(passwords);
-      showToast({ message: t('account:password.changed') });
-      navigation.goBack();
+      closeWithToast(t('account:password.changed'));
     } catch (error) {
       showSubmitError(error);
     }
@@ -37,8 +44,7 @@ export function ChangePasswordScreen({
   async function sendResetLink(): Promise<void> {
     try {
       await requestMail('password_reset', email);
-      showToast({ message: t('password.linkSent', { email }) });
-      navigation.goBack();
+      closeWithToast(t('password.linkSent', { email }));
     } catch (error) {
       showSubmitError(error);
     }

@@ -5,7 +5,7 @@ interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-interface Confirmation {
+export interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;

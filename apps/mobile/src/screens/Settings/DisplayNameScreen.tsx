@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,14 +6,14 @@ import { Button } from '../../components/Button';
 import { DisplayNameField } from '../../components/DisplayNameField';
 import { FormError } from '../../components/FormError';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { useFeedback, useSession, useUserServices } from '../../hooks/useServices';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useSession, useUserServices } from '../../hooks/useServices';
 import { useSubmitError } from '../../hooks/useSubmitError';
 import type { MainScreenProps } from '../../navigation/types';
 
 export function DisplayNameScreen({ navigation }: MainScreenProps<'DisplayName'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { account } = useUserServices();
-  const { confirm } = useFeedback();
   const currentName = useSession((state) => state.user?.displayName ?? '');
 
   const form = useForm({ defaultValues: { displayName: currentName } });
@@ -24,17 +23,10 @@ export function DisplayNameScreen({ navigation }: MainScreenProps<'DisplayName'>
     account.changeDisplayName(displayName).catch(showSubmitError),
   );
 
-  usePreventRemove(isDirty && !isSubmitSuccessful, async ({ data }) => {
-    const isConfirmed = await confirm({
-      title: t('displayName.discardTitle'),
-      message: t('displayName.discardMessage'),
-      confirmLabel: t('displayName.discard'),
-      isDestructive: true,
-    });
-
-    if (isConfirmed) {
-      navigation.dispatch(data.action);
-    }
+  useDiscardConfirmation(isDirty && !isSubmitSuccessful, {
+    title: t('displayName.discardTitle'),
+    message: t('displayName.discardMessage'),
+    confirmLabel: t('displayName.discard'),
   });
 
   useEffect(() => {

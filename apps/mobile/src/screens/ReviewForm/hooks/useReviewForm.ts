@@ -1,10 +1,11 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { deleteReview, saveReview, type Review, type ReviewFields } from '../../../api/reviews';
+import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
 import { useSetOwnReview } from '../../../hooks/useReviews';
 import { useFeedback, useUserServices } from '../../../hooks/useServices';
 import { useReviewDraft } from './useReviewDraft';
@@ -38,21 +39,14 @@ export function useReviewForm(placeId: string, ownReview: Review | null): Review
   const { control, formState, handleSubmit } = form;
   useReviewDraft(placeId, form);
 
-  usePreventRemove(formState.isDirty && status !== 'finished', async ({ data }) => {
-    Keyboard.dismiss();
-    const isConfirmed = await confirm({
-      title: t('form.discardTitle'),
-      message: t('form.discardMessage'),
-      confirmLabel: t('form.discard'),
-      cancelLabel: t('form.keepWriting'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      navigation.dispatch(data.action);
-    }
+  useDiscardConfirmation(formState.isDirty && status !== 'finished', {
+    title: t('form.discardTitle'),
+    message: t('form.discardMessage'),
+    confirmLabel: t('form.discard'),
+    cancelLabel: t('form.keepWriting'),
   });
 
-  // Leaves after the render that has disabled usePreventRemove.
+  // Leaves after the render that has disabled the discard confirmation.
   useEffect(() => {
     if (status === 'finished') {
       navigation.goBack();

@@ -10,12 +10,14 @@ from smultron.catalogue.table_files import MAX_FILE_BYTES, MAX_ROW_COUNT
 EXPECTED_CELLS = {"id": "p1", "name": "Gårdsbutik"}
 
 
-def encode_workbook(*sheets):
+def encode_workbook(*sheets, merged_range=None):
     workbook = Workbook()
     for rows in sheets:
         sheet = workbook.create_sheet()
         for row in rows:
             sheet.append(row)
+        if merged_range:
+            sheet.merge_cells(merged_range)
     output = io.BytesIO()
     workbook.save(output)
     return output.getvalue()
@@ -75,6 +77,20 @@ def test_reads_every_worksheet_that_has_a_header():
     content = encode_workbook([["Notes"]], [header, ["p1", "A"]], [header, ["p2", "B"]])
 
     assert [row.cells["id"] for row in read_sheet("places.xlsx", content).rows] == ["p1", "p2"]
+
+
+def test_warns_about_merged_cells():
+    rows = [["id", "hours_mon", "hours_tue"], ["p1", "10-16"]]
+
+    [warning] = read_sheet("places.xlsx", encode_workbook(rows, merged_range="B2:C2")).warnings
+
+    assert "B2:C2" in warning.message
+
+
+def test_accepts_a_merged_title():
+    content = encode_workbook([["Places"], ["id", "name"], ["p1", "A"]], merged_range="A1:B1")
+
+    assert read_sheet("places.xlsx", content).warnings == []
 
 
 def test_warns_about_an_unrelated_column():

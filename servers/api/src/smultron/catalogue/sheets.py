@@ -13,6 +13,7 @@ from smultron.catalogue.rows import COLUMNS
 from smultron.catalogue.table_files import (
     MAX_ROW_COUNT,
     UnreadableFileError,
+    find_merged_range,
     read_candidate_tables,
 )
 
@@ -64,6 +65,10 @@ def read_sheet(
                 sheet.extend(_read_rows(file_name, numbered_rows, names, columns))
     except UnreadableFileError as error:
         return Sheet(errors=[Problem(file_name=file_name, message=str(error))])
+
+    if merged_range := find_merged_range(file_name, content):
+        message = f"Of merged cells, such as {merged_range}, all but the first count as empty."
+        sheet.warnings.append(Problem(file_name=file_name, message=message))
 
     if header_count == 0:
         message = f"No header row was found. It needs the column “{key_column}” and one more."

@@ -1,6 +1,7 @@
 """Reads and writes CSV and XLSX files as rows of text, with no knowledge of the columns."""
 
 import csv
+import fnmatch
 import io
 import re
 import zipfile
@@ -28,6 +29,8 @@ XLSX_COLUMN_WIDTH = 22
 # leading apostrophes too makes the escape reversible.
 _FORMULA_START = re.compile(r"'*[=+\-@\t\r]")
 _END_MARKER = "\ud800"  # A lone surrogate cannot occur in decoded UTF-8.
+# Matches no range within row 1, where only a title can be merged.
+_MERGED_RANGE = re.compile(rb'mergeCell ref="([A-Z]+[0-9]+:[A-Z]+(?!1")[0-9]+)"')
 _DAMAGED_WORKBOOK_ERRORS = (
     zipfile.BadZipFile,
     zlib.error,
@@ -64,6 +67,19 @@ def read_candidate_tables(file_name: str, content: bytes) -> Iterator[Table]:
             yield _read_csv_rows(text, delimiter)
     else:
         raise UnreadableFileError("Save the file as .xlsx or .csv.")
+
+
+def find_merged_range(file_name: str, content: bytes) -> str | None:
+    """Return the first merged range, such as `B2:C2`, of a file that was read without error."""
+    if not file_name.lower().endswith(".xlsx"):
+        return None
+
+    # In read-only mode, openpyxl does not report merged cells.
+    with zipfile.ZipFile(io.BytesIO(content)) as archive:
+        for name in fnmatch.filter(archive.namelist(), "xl/worksheets/*.xml"):
+            if match := _MERGED_RANGE.search(archive.read(name)):
+                return match[1].decode()
+    return None
 
 
 def write_csv(rows: Iterable[Sequence[str | float]]) -> bytes:

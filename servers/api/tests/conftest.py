@@ -170,6 +170,12 @@ async def client(sign_in, user):
 
 
 @pytest.fixture
+async def other_client(create_user, sign_in):
+    """A client that is signed in as a second user."""
+    return await sign_in(await create_user(email="other@example.com", display_name="Other"))
+
+
+@pytest.fixture
 def mailbox(override_settings):
     with Mailbox() as smtp_server:
         override_settings(smtp_port=smtp_server.port)
@@ -209,3 +215,10 @@ def run_command(database):
         return await asyncio.to_thread(CliRunner().invoke, cli.app, arguments, input=stdin)
 
     return run
+
+
+@pytest.fixture
+def photo_directory(override_settings, tmp_path):
+    """Store processed photos in the test's temporary directory."""
+    override_settings(photo_directory=tmp_path)
+    return tmp_path

@@ -11,11 +11,6 @@ from tests.support.settings import PASSWORD
 
 
 @pytest.fixture
-async def other_client(create_user, sign_in):
-    return await sign_in(await create_user(email="other@example.com", display_name="Other"))
-
-
-@pytest.fixture
 async def active_client(client, other_client, user, db_session, request_code):
     """A client whose user has a row in every table that can name a user."""
     await create_place(db_session, id="farm")

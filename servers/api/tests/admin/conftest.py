@@ -3,11 +3,6 @@ import pytest
 from tests.admin.console_client import sign_in_to_console
 
 
-@pytest.fixture(autouse=True)
-def photo_directory(override_settings, tmp_path):
-    override_settings(photo_directory=tmp_path)
-
-
 @pytest.fixture
 async def editor(create_user):
     return await create_user(email="editor@example.com", is_editor=True)

@@ -7,6 +7,8 @@ from tests.places.factories import create_photo, create_place
 
 PHOTOS_PATH = "/admin/places/farm/photos"
 
+pytestmark = pytest.mark.usefixtures("photo_directory")
+
 
 @pytest.fixture(autouse=True)
 async def farm(db_session):

@@ -5,13 +5,10 @@ from smultron.photos.urls import build_thumbnail_url
 from tests.photos.images import encode_image
 
 
-@pytest.fixture(autouse=True)
-def photo_directory(override_settings, tmp_path):
-    override_settings(photo_directory=tmp_path)
-
-
-async def test_serves_a_photo_publicly_with_a_long_cache_lifetime(anonymous_client, tmp_path):
-    image = store_image(encode_image(), tmp_path)
+async def test_serves_a_photo_publicly_with_a_long_cache_lifetime(
+    anonymous_client, photo_directory
+):
+    image = store_image(encode_image(), photo_directory)
 
     response = await anonymous_client.get(build_thumbnail_url(image.content_hash))
 
@@ -21,7 +18,7 @@ async def test_serves_a_photo_publicly_with_a_long_cache_lifetime(anonymous_clie
 
 
 @pytest.mark.parametrize("file_name", ["0" * 32 + ".jpg", "notes.txt", "%00"])
-async def test_serves_nothing_but_processed_photos(anonymous_client, tmp_path, file_name):
-    (tmp_path / "notes.txt").write_text("private")
+async def test_serves_nothing_but_processed_photos(anonymous_client, photo_directory, file_name):
+    (photo_directory / "notes.txt").write_text("private")
 
     assert (await anonymous_client.get(f"/photos/{file_name}")).status_code == 404

@@ -7,10 +7,7 @@ from smultron.photos.models import PhotoUpload
 from tests.photos.images import encode_image
 from tests.places.factories import create_photo, create_place
 
-
-@pytest.fixture(autouse=True)
-def photo_directory(override_settings, tmp_path):
-    override_settings(photo_directory=tmp_path)
+pytestmark = pytest.mark.usefixtures("photo_directory")
 
 
 async def create_upload(db_session, **columns):
@@ -21,7 +18,7 @@ async def create_upload(db_session, **columns):
     return upload.id
 
 
-async def process(db_session, upload_id):
+async def process_and_commit(db_session, upload_id):
     await uploads.process_upload(db_session, upload_id)
     await db_session.commit()
 
@@ -36,7 +33,7 @@ async def test_a_photograph_goes_ahead_of_the_illustrations(client, db_session):
     await create_photo(db_session, "drawing", credit="Drawing", is_illustration=True)
     await create_place(db_session, photo_names=["photograph", "drawing"])
 
-    await process(db_session, await create_upload(db_session))
+    await process_and_commit(db_session, await create_upload(db_session))
 
     assert await list_credits(client) == ["Photograph", "Upload", "Drawing"]
 
@@ -45,8 +42,8 @@ async def test_a_redelivered_task_adds_nothing(client, db_session):
     await create_place(db_session)
     upload_id = await create_upload(db_session)
 
-    await process(db_session, upload_id)
-    await process(db_session, upload_id)
+    await process_and_commit(db_session, upload_id)
+    await process_and_commit(db_session, upload_id)
 
     assert await list_credits(client) == ["Upload"]
 
@@ -54,8 +51,8 @@ async def test_a_redelivered_task_adds_nothing(client, db_session):
 async def test_the_same_file_uploaded_twice_appears_once(client, db_session):
     await create_place(db_session)
 
-    await process(db_session, await create_upload(db_session))
-    await process(db_session, await create_upload(db_session))
+    await process_and_commit(db_session, await create_upload(db_session))
+    await process_and_commit(db_session, await create_upload(db_session))
 
     assert await list_credits(client) == ["Upload"]
 
@@ -63,7 +60,9 @@ async def test_the_same_file_uploaded_twice_appears_once(client, db_session):
 async def test_a_damaged_file_records_its_error(db_session):
     await create_place(db_session)
 
-    await process(db_session, await create_upload(db_session, content=encode_image()[:-500]))
+    await process_and_commit(
+        db_session, await create_upload(db_session, content=encode_image()[:-500])
+    )
 
     [upload] = await uploads.list_uploads(db_session, "test-place")
     assert upload.error == "The image file is damaged."
@@ -73,7 +72,7 @@ async def test_an_eleventh_photo_records_its_error(db_session):
     names = [(await create_photo(db_session, f"photo-{index}")).name for index in range(10)]
     await create_place(db_session, photo_names=names)
 
-    await process(db_session, await create_upload(db_session))
+    await process_and_commit(db_session, await create_upload(db_session))
 
     [upload] = await uploads.list_uploads(db_session, "test-place")
     assert "at most 10 photos" in upload.error

@@ -19,9 +19,7 @@ async def test_block_omits_the_review_and_keeps_its_rating(client, block_url):
     assert (page["reviews"], page["summary"]["reviewCount"]) == ([], 1)
 
 
-async def test_block_does_not_affect_other_users(create_user, sign_in, review, block_url):
-    other_client = await sign_in(await create_user())
-
+async def test_block_does_not_affect_other_users(other_client, review, block_url):
     assert (await get_page(other_client))["reviews"] == [review]
     assert (await other_client.get("/blocked-authors")).json() == []
 

@@ -2,7 +2,7 @@ import { faGem } from '@fortawesome/free-solid-svg-icons/faGem';
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Place } from '../api/types';
 import { useFormatter } from '../hooks/useFormatter';
@@ -15,6 +15,9 @@ import { PlacePhoto } from './PlacePhoto';
 import { Touchable } from './Touchable';
 
 export const PLACE_ROW_PHOTO_SIZE = 72;
+
+/** From this scale, the distance gets its own line, so that names break only between words. */
+const LARGE_FONT_SCALE = 1.3;
 
 interface PlaceRowProps {
   place: Place;
@@ -36,6 +39,13 @@ export const PlaceRow = memo(function PlaceRow({
 }: PlaceRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
+  const isTextLarge = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+
+  const distance = distanceKm !== undefined && (
+    <AppText variant="caption" color="textSecondary" style={styles.distance}>
+      {formatDistance(distanceKm)}
+    </AppText>
+  );
 
   return (
     <View style={styles.row}>
@@ -57,11 +67,7 @@ export const PlaceRow = memo(function PlaceRow({
                 </View>
               )}
             </View>
-            {distanceKm !== undefined && (
-              <AppText variant="caption" color="textSecondary" style={styles.distance}>
-                {formatDistance(distanceKm)}
-              </AppText>
-            )}
+            {!isTextLarge && distance}
           </View>
           <View style={styles.line}>
             <Icon icon={CATEGORY_ICONS[place.category]} size={13} color={place.category} />
@@ -74,6 +80,7 @@ export const PlaceRow = memo(function PlaceRow({
               {`${t(`categories.${place.category}`)} · ${place.town}`}
             </AppText>
           </View>
+          {isTextLarge && distance}
           {note === undefined ? (
             <View style={styles.statusLine}>
               <OpenStatusText hours={place.hours} />

@@ -72,5 +72,6 @@ export function computeNearbyZoom(places: readonly Place[], origin: Coordinates)
     closestKm * CLOSEST_PLACE_MARGIN,
   );
 
-  return computeZoom(origin.lat, radiusKm, FRAMED_RADIUS);
+  // Clusters are computed for whole zoom levels, so the most pins show just above one.
+  return Math.round(computeZoom(origin.lat, radiusKm, FRAMED_RADIUS)) + 0.05;
 }

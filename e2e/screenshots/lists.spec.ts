@@ -6,6 +6,7 @@ import {
   launchSignedIn,
   openLink,
   openTab,
+  pressButton,
   setAirplaneMode,
   submitSignIn,
 } from '../support/app';
@@ -57,10 +58,6 @@ async function launchWithLists(page: Page, lists: Parameters<typeof putLists>[1]
   await openTab(page, 'Lists');
 
   return account;
-}
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click();
 }
 
 test('lists: empty and new list', async ({ page }) => {

@@ -1,12 +1,8 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { createTestAccount } from '../../dev/stack/testAccounts';
-import { launchSignedIn, openTab, setAirplaneMode } from '../support/app';
+import { launchSignedIn, openTab, pressButton, setAirplaneMode } from '../support/app';
 import { captureScreenshots } from '../support/screenshots';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).click();
-}
 
 test.beforeEach(async ({ page }) => {
   await launchSignedIn(page, await createTestAccount());

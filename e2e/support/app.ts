@@ -45,6 +45,10 @@ export async function launchSignedIn(page: Page, account: Credentials, switches?
   await expect(page.getByRole('tab', { name: 'Settings' })).toBeVisible();
 }
 
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).click();
+}
+
 export async function openTab(page: Page, name: 'Map' | 'Lists' | 'Settings') {
   await page.getByRole('tab', { name, exact: true }).click();
 }

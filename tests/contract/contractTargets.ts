@@ -5,7 +5,7 @@ import { TEST_STACK } from '../../dev/stack/addresses';
 import { createTestEmail, waitForLinkCode } from '../../dev/stack/testAccounts';
 import { buildPlace } from '../support/places';
 
-export interface ContractTarget {
+interface ContractTarget {
   name: string;
   createClient(session?: Pick<Session, 'sessionToken'>): ApiClient;
   readLinkCode(email: string): Promise<string>;

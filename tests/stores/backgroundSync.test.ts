@@ -1,13 +1,10 @@
 import { startBackgroundSync } from '../../apps/mobile/src/stores/backgroundSync';
-import { createTestPhone, storeSession } from '../support/testPhone';
-import { restoreUserServices } from '../support/userServices';
+import { setUpSession } from '../support/userServices';
 
 afterEach(() => jest.useRealTimers());
 
 it('retries a failed list fetch when no edit is queued', async () => {
-  const phone = createTestPhone();
-  await storeSession(phone);
-  const services = await restoreUserServices(phone);
+  const { phone, ...services } = await setUpSession();
   const handleRequest = phone.server.fetch;
   phone.server.fetch = (request) =>
     request.url.endsWith('/lists')

@@ -1,13 +1,5 @@
-import { createTestPhone, storeSession, TRAVELLER, type TestPhone } from '../support/testPhone';
-import { restoreUserServices } from '../support/userServices';
-
-async function setUpPhone(shareUsage: boolean) {
-  const phone = createTestPhone();
-  phone.server.state.findAccount(TRAVELLER.email)!.user.shareUsage = shareUsage;
-  await storeSession(phone);
-
-  return { phone, ...(await restoreUserServices(phone)) };
-}
+import { TRAVELLER, type TestPhone } from '../support/testPhone';
+import { restoreUserServices, setUpSession } from '../support/userServices';
 
 async function readUsageEvents({ server }: TestPhone) {
   await new Promise((resolve) => setTimeout(resolve, 20));
@@ -19,7 +11,7 @@ async function readUsageEvents({ server }: TestPhone) {
 
 describe('usage consent', () => {
   it('sends only the name of an event', async () => {
-    const { phone, trackUsage } = await setUpPhone(true);
+    const { phone, trackUsage } = await setUpSession({ shareUsage: true });
 
     trackUsage('place_opened');
 
@@ -27,7 +19,7 @@ describe('usage consent', () => {
   });
 
   it('never sends an event from before consent', async () => {
-    const { phone, trackUsage, settingsStore, account } = await setUpPhone(false);
+    const { phone, trackUsage, settingsStore, account } = await setUpSession({ shareUsage: false });
     trackUsage('place_opened');
 
     settingsStore.getState().changePreferences({ shareUsage: true });
@@ -37,7 +29,7 @@ describe('usage consent', () => {
   });
 
   it('stops events before the server knows of the withdrawal', async () => {
-    const { phone, trackUsage, settingsStore } = await setUpPhone(true);
+    const { phone, trackUsage, settingsStore } = await setUpSession({ shareUsage: true });
 
     settingsStore.getState().changePreferences({ shareUsage: false });
     trackUsage('place_opened');
@@ -46,7 +38,7 @@ describe('usage consent', () => {
   });
 
   it('keeps an offline withdrawal through a restart and a sync', async () => {
-    const { phone, settingsStore } = await setUpPhone(true);
+    const { phone, settingsStore } = await setUpSession({ shareUsage: true });
     settingsStore.getState().changePreferences({ shareUsage: false });
 
     const restarted = await restoreUserServices(phone);
@@ -57,7 +49,7 @@ describe('usage consent', () => {
   });
 
   it('reports crashes only between consent and withdrawal', async () => {
-    const { phone, settingsStore } = await setUpPhone(false);
+    const { phone, settingsStore } = await setUpSession({ shareUsage: false });
     const { reportError } = phone.platform.crashReporter;
 
     reportError('before');
@@ -70,7 +62,7 @@ describe('usage consent', () => {
   });
 
   it('reports no crash after sign-out', async () => {
-    const { phone, account } = await setUpPhone(true);
+    const { phone, account } = await setUpSession({ shareUsage: true });
 
     await account.signOut();
     phone.platform.crashReporter.reportError('after');

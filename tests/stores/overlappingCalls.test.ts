@@ -1,12 +1,6 @@
 import { startSession } from '../../dev/fake-server/routes/auth';
-import {
-  createTestPhone,
-  OTHER_TRAVELLER,
-  storeSession,
-  TRAVELLER,
-  type TestPhone,
-} from '../support/testPhone';
-import { restoreUserServices } from '../support/userServices';
+import { OTHER_TRAVELLER, type TestPhone } from '../support/testPhone';
+import { setUpSession } from '../support/userServices';
 
 const DELAY_MS = 50;
 
@@ -26,14 +20,6 @@ function delayNextCall(target, methodName: string, delayedPart: 'call' | 'result
         : method(...parameters).finally(waitForDelay);
     });
   });
-}
-
-async function setUpSession() {
-  const phone = createTestPhone();
-  phone.server.state.findAccount(TRAVELLER.email)!.user.shareUsage = true;
-  await storeSession(phone);
-
-  return { ...phone, ...(await restoreUserServices(phone)) };
 }
 
 function createOtherSession({ state }: TestPhone['server']) {
@@ -85,7 +71,7 @@ describe('an account switch', () => {
 
 describe('a late account response', () => {
   it('does not restore withdrawn consent', async () => {
-    const { server, account, settingsStore } = await setUpSession();
+    const { server, account, settingsStore } = await setUpSession({ shareUsage: true });
     const responseDelayed = delayNextCall(server, 'fetch', 'result');
     const nameChange = account.changeDisplayName('Annika');
     await responseDelayed;

@@ -1,16 +1,11 @@
-import { readResponse } from '../../apps/mobile/src/api/client';
+import { readResponse, type ApiClient } from '../../apps/mobile/src/api/client';
 import { ApiError, NetworkError } from '../../apps/mobile/src/api/errors';
 import { startSession } from '../../dev/fake-server/routes/auth';
-import { createTestPhone, OTHER_TRAVELLER, storeSession } from '../support/testPhone';
-import { restoreUserServices } from '../support/userServices';
+import { OTHER_TRAVELLER } from '../support/testPhone';
+import { setUpSession } from '../support/userServices';
 
-async function setUpSession() {
-  const phone = createTestPhone();
-  await storeSession(phone);
-  const services = await restoreUserServices(phone);
-  const fetchAccount = () => readResponse(services.api.GET('/account'));
-
-  return { ...phone, ...services, fetchAccount };
+function fetchAccount(api: ApiClient) {
+  return readResponse(api.GET('/account'));
 }
 
 afterEach(() => jest.useRealTimers());
@@ -35,7 +30,7 @@ describe('token refresh', () => {
   });
 
   it('stays signed in after a lost refresh response', async () => {
-    const { server, tokenManager, userId, fetchAccount } = await setUpSession();
+    const { server, tokenManager, userId, api } = await setUpSession();
     server.state.expireSessionTokens();
     server.switches.dropsResponses = true;
     await expect(tokenManager.refresh(tokenManager.getSessionToken(userId))).rejects.toThrow(
@@ -44,7 +39,7 @@ describe('token refresh', () => {
 
     server.switches.dropsResponses = false;
 
-    await expect(fetchAccount()).resolves.toMatchObject({ id: userId });
+    await expect(fetchAccount(api)).resolves.toMatchObject({ id: userId });
   });
 
   it('stays signed in when the refresh fails with a server error', async () => {
@@ -59,21 +54,21 @@ describe('token refresh', () => {
   });
 
   it('does not use new tokens that the keychain failed to store', async () => {
-    const { server, platform, tokenManager, userId, fetchAccount } = await setUpSession();
+    const { server, platform, tokenManager, userId, api } = await setUpSession();
     const oldToken = tokenManager.getSessionToken(userId);
     server.state.expireSessionTokens();
     jest.spyOn(platform.keychain, 'writeSecret').mockRejectedValue(new Error('Keychain error'));
 
-    await expect(fetchAccount()).rejects.toThrow('Keychain error');
+    await expect(fetchAccount(api)).rejects.toThrow('Keychain error');
 
     expect(tokenManager.getSessionToken(userId)).toBe(oldToken);
   });
 
   it('expires the session when the server rejects the refresh token', async () => {
-    const { server, sessionStore, fetchAccount } = await setUpSession();
+    const { server, sessionStore, api } = await setUpSession();
     server.state.revokeSessions();
 
-    await expect(fetchAccount()).rejects.toMatchObject({ status: 401 });
+    await expect(fetchAccount(api)).rejects.toMatchObject({ status: 401 });
 
     expect(sessionStore.getState().status).toBe('expired');
   });
@@ -81,29 +76,29 @@ describe('token refresh', () => {
 
 describe('requests', () => {
   it('times out after 15 seconds', async () => {
-    const { server, fetchAccount } = await setUpSession();
+    const { server, api } = await setUpSession();
     jest.useFakeTimers();
     server.switches.latencyMs = 60_000;
 
-    const assertion = expect(fetchAccount()).rejects.toThrow(NetworkError);
+    const assertion = expect(fetchAccount(api)).rejects.toThrow(NetworkError);
     await jest.advanceTimersByTimeAsync(15_000);
 
     await assertion;
   });
 
   it('treats the page of a captive portal as a network error', async () => {
-    const { server, fetchAccount } = await setUpSession();
+    const { server, api } = await setUpSession();
     server.fetch = async () => new Response('<html>Log in to the Wi-Fi</html>');
 
-    await expect(fetchAccount()).rejects.toThrow(NetworkError);
+    await expect(fetchAccount(api)).rejects.toThrow(NetworkError);
   });
 
   it('sends nothing for a user after another has signed in', async () => {
-    const { server, sessionStore, fetchAccount } = await setUpSession();
+    const { server, sessionStore, api } = await setUpSession();
     const otherAccount = server.state.findAccount(OTHER_TRAVELLER.email)!;
     await sessionStore.getState().startSession(startSession(server.state, otherAccount));
 
-    await expect(fetchAccount()).rejects.toMatchObject({ status: 401 });
+    await expect(fetchAccount(api)).rejects.toMatchObject({ status: 401 });
 
     expect(server.requests.map(({ path }) => path)).not.toContain('/account');
   });

@@ -1,13 +1,6 @@
 import { startSession } from '../../dev/fake-server/routes/auth';
-import { createTestPhone, OTHER_TRAVELLER, storeSession } from '../support/testPhone';
-import { restoreUserServices } from '../support/userServices';
-
-async function setUpSession() {
-  const phone = createTestPhone();
-  await storeSession(phone);
-
-  return { ...phone, ...(await restoreUserServices(phone)) };
-}
+import { OTHER_TRAVELLER } from '../support/testPhone';
+import { setUpSession } from '../support/userServices';
 
 describe('the feedback of a session', () => {
   it('cancels an open confirmation on expiry', async () => {

@@ -20,7 +20,13 @@ const CENTER = PIN_IMAGE_SIZE / 2;
 const BADGE_CENTER = { x: CENTER + 13, y: CENTER - 13 };
 const BADGE_GLYPH_COLOR = '#4A2F00';
 
-function drawGlyph({ icon }: IconDefinition, x: number, y: number, size: number, fill: string) {
+function drawGlyph(
+  { icon }: IconDefinition,
+  x: number,
+  y: number,
+  size: number,
+  fill: string,
+): string {
   const [width, height, , , pathData] = icon;
   const scale = size / Math.max(width, height);
   const transform = `translate(${x} ${y}) scale(${scale}) translate(${-width / 2} ${-height / 2})`;

@@ -24,7 +24,14 @@ interface CellProps {
   onPress: () => void;
 }
 
-function Cell({ picker, text, label, columnCount, isSelected = false, onPress }: CellProps) {
+function Cell({
+  picker,
+  text,
+  label,
+  columnCount,
+  isSelected = false,
+  onPress,
+}: CellProps): ReactElement {
   const colors = COLORS[picker.colorScheme];
 
   return (
@@ -43,7 +50,7 @@ function Cell({ picker, text, label, columnCount, isSelected = false, onPress }:
   );
 }
 
-function Calendar(picker: DateTimePickerProps) {
+function Calendar(picker: DateTimePickerProps): ReactElement {
   const { day, clockTime } = toStockholmTime(picker.value);
   const [month, setMonth] = useState(dayjs.utc(day.isoDate).startOf('month'));
   const colors = COLORS[picker.colorScheme];
@@ -92,7 +99,7 @@ function Calendar(picker: DateTimePickerProps) {
   );
 }
 
-function Clock(picker: DateTimePickerProps) {
+function Clock(picker: DateTimePickerProps): ReactElement {
   const { day, clockTime } = toStockholmTime(picker.value);
   const [hour, minute] = clockTime.split(':');
   const padNumber = (value: number) => String(value).padStart(2, '0');

@@ -71,7 +71,12 @@ export async function createTestAccount({
   return { email, password: TEST_PASSWORD, session: { ...session, user } };
 }
 
-async function sendRequest(method: string, path: string, body: object, session?: Session) {
+async function sendRequest(
+  method: string,
+  path: string,
+  body: object,
+  session?: Session,
+): Promise<Response> {
   const response = await fetch(TEST_STACK.apiUrl + path, {
     method,
     headers: {

@@ -23,7 +23,7 @@ const VALUE_DEFINITION = /<(color|string|style) name="([\w.]+)"/g;
 
 type Attributes = Record<string, string>;
 
-function parseXml(relativePath: string) {
+function parseXml(relativePath: string): ReturnType<XMLParser['parse']> {
   const parser = new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '' });
 
   return parser.parse(readFileSync(path.join(MAIN_DIRECTORY, relativePath), 'utf8'));

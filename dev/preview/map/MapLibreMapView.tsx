@@ -42,7 +42,9 @@ export function MapLibreMapView(props: MapViewProps): ReactElement {
   );
 }
 
-function MapCanvas(props: MapViewProps & { size: Size; pinImages: PinImageElements }) {
+function MapCanvas(
+  props: MapViewProps & { size: Size; pinImages: PinImageElements },
+): ReactElement {
   const { camera, size, padding = NO_PADDING, colorScheme, isInteractive = true } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibreMap | null>(null);

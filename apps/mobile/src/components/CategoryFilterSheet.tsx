@@ -46,7 +46,13 @@ export function CategoryFilterSheet({
   );
 }
 
-function CategoryFilter({ places, onDone }: { places: readonly Place[]; onDone: () => void }) {
+function CategoryFilter({
+  places,
+  onDone,
+}: {
+  places: readonly Place[];
+  onDone: () => void;
+}): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const { trackUsage } = useUserServices();
@@ -58,7 +64,7 @@ function CategoryFilter({ places, onDone }: { places: readonly Place[]; onDone: 
   const counts = countPlacesByCategory(filterPlaces(places, { ...filters, categories: [] }, now));
   const resultCount = filterPlaces(places, filters, now).length;
 
-  function handleToggle(category: Category) {
+  function handleToggle(category: Category): void {
     setFilters(toggleCategory(filters, category));
     trackUsage('filter_used');
   }
@@ -108,7 +114,7 @@ interface CategoryRowProps {
   onPress: () => void;
 }
 
-function CategoryRow({ category, count, isSelected, onPress }: CategoryRowProps) {
+function CategoryRow({ category, count, isSelected, onPress }: CategoryRowProps): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const styles = useStyles();
   const label = t(`common:categories.${category}`);

@@ -71,12 +71,12 @@ interface ChipProps {
   onPress: () => void;
 }
 
-function Chip({ icon, label, isSelected, isFloating, onPress }: ChipProps) {
+function Chip({ icon, label, isSelected, isFloating, onPress }: ChipProps): ReactElement {
   const styles = useStyles();
   const { haptics } = usePlatform();
   const color = isSelected ? 'onPrimary' : 'text';
 
-  function handlePress() {
+  function handlePress(): void {
     haptics.trigger('selection');
     onPress();
   }

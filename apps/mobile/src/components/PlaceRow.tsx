@@ -98,7 +98,7 @@ export const PlaceRow = memo(function PlaceRow({
   );
 });
 
-function Rating({ rating }: { rating: number }) {
+function Rating({ rating }: { rating: number }): ReactElement {
   const { t } = useTranslation('map');
   const ratingText = useFormatter().formatDecimal(rating);
 

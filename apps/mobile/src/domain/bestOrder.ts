@@ -3,7 +3,7 @@ import { computeLegs, sumLegs } from './legs';
 import { optimizeStopOrder } from './routeOptimization';
 import { computeSchedule } from './tripSchedule';
 
-export interface OrderProposal {
+interface OrderProposal {
   places: Place[];
   currentMinutes: number;
   savedMinutes: number;
@@ -14,7 +14,10 @@ export interface OrderProposal {
 
 type ScheduleSettings = Pick<TripList, 'items' | 'departureAt'>;
 
-function findClosedPlaces(places: readonly Place[], { items, departureAt }: ScheduleSettings) {
+function findClosedPlaces(
+  places: readonly Place[],
+  { items, departureAt }: ScheduleSettings,
+): Place[] {
   if (departureAt === null) {
     return [];
   }

@@ -14,7 +14,7 @@ export type ListChange =
 
 export type ListEdit = ListChange & { editedAt: string };
 
-export interface ReplayResult {
+interface ReplayResult {
   list: TripList;
   /** Additions that did not fit, because another device filled the list first. */
   overflowPlaceIds: string[];

@@ -4,7 +4,7 @@ export const MAX_LIST_NAME_LENGTH = 60;
 export const MAX_PLACES_PER_LIST = 50;
 export const MAX_LISTS_PER_USER = 100;
 
-export type ListNameError = 'nameEmpty' | 'nameTooLong' | 'nameTaken';
+type ListNameError = 'nameEmpty' | 'nameTooLong' | 'nameTaken';
 
 /** Replaces whitespace, control characters and lone surrogates, which the server refuses. */
 export function normalizeListName(name: string): string {

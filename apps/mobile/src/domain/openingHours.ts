@@ -1,4 +1,4 @@
-import type { Interval, OpeningHours } from '../api/types';
+import type { Interval, OpeningHours, Schemas } from '../api/types';
 import {
   type CalendarDay,
   formatClockTime,
@@ -42,11 +42,14 @@ const YEARLY_LOOKAHEAD_DAYS = 366 + WEEKLY_LOOKAHEAD_DAYS;
 
 const NO_INTERVALS: Interval[] = [];
 
-function findException(hours: OpeningHours, day: CalendarDay) {
+function findException(
+  hours: OpeningHours,
+  day: CalendarDay,
+): Schemas['HoursException'] | undefined {
   return hours.exceptions.find((exception) => exception.date === day.isoDate);
 }
 
-function findSeason(hours: OpeningHours, { monthDay }: CalendarDay) {
+function findSeason(hours: OpeningHours, { monthDay }: CalendarDay): Schemas['Season'] | undefined {
   return hours.seasons?.find(({ from, to }) =>
     from <= to ? from <= monthDay && monthDay <= to : from <= monthDay || monthDay <= to,
   );
@@ -86,7 +89,11 @@ export function getOpenStatus(hours: OpeningHours | null | undefined, now: Date)
   return getOpenStatusAt(hours, toStockholmTime(now));
 }
 
-function getMinuteRanges(hours: OpeningHours, referenceDay: CalendarDay, dayOffset: number) {
+function getMinuteRanges(
+  hours: OpeningHours,
+  referenceDay: CalendarDay,
+  dayOffset: number,
+): MinuteRange[] {
   const midnight = dayOffset * MINUTES_PER_DAY;
 
   return getIntervals(hours, getCalendarDay(referenceDay.epochDay + dayOffset))
@@ -103,7 +110,11 @@ function getLookaheadDays(hours: OpeningHours): number {
   return isWeeklyOnly ? WEEKLY_LOOKAHEAD_DAYS : YEARLY_LOOKAHEAD_DAYS;
 }
 
-function findOpeningMinute(hours: OpeningHours, day: CalendarDay, currentMinute: number) {
+function findOpeningMinute(
+  hours: OpeningHours,
+  day: CalendarDay,
+  currentMinute: number,
+): number | null {
   const lookaheadDays = getLookaheadDays(hours);
 
   for (let dayOffset = 0; dayOffset <= lookaheadDays; dayOffset += 1) {
@@ -116,7 +127,11 @@ function findOpeningMinute(hours: OpeningHours, day: CalendarDay, currentMinute:
 }
 
 /** Follows adjoining and overlapping intervals to the first gap. */
-function findClosingMinute(hours: OpeningHours, day: CalendarDay, currentMinute: number) {
+function findClosingMinute(
+  hours: OpeningHours,
+  day: CalendarDay,
+  currentMinute: number,
+): number | null {
   const lookaheadDays = getLookaheadDays(hours);
   let closingMinute = currentMinute;
 

@@ -9,7 +9,7 @@ interface SearchEntry {
   foldedName: string;
 }
 
-export interface SearchIndex {
+interface SearchIndex {
   /** Ordered by popularity, which therefore breaks ties between equally good matches. */
   entries: SearchEntry[];
   /** The folded name and town of each entry. */

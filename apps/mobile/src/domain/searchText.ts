@@ -89,7 +89,7 @@ export function filterWithTypo(foldedTexts: string[], indices: number[], term: s
   return typoMatcher.filter(foldedTexts, term, candidates) ?? [];
 }
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

@@ -7,7 +7,7 @@ const MAX_FILE_NAME_LENGTH = 40;
 
 type ExportedPlace = Pick<Place, 'name' | 'town' | 'lat' | 'lon' | 'parking'>;
 
-export interface RouteSection {
+interface RouteSection {
   firstStopIndex: number;
   lastStopIndex: number;
   url: string;

@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { TripList } from '../api/types';
 import type { ListChange } from '../domain/listEdits';
-import { isListFull, MAX_PLACES_PER_LIST } from '../domain/listRules';
+import { isListFull, MAX_LISTS_PER_USER, MAX_PLACES_PER_LIST } from '../domain/listRules';
 import { useFeedback, useUserServices } from './useServices';
 import { usePlaceName } from './useTrip';
 
 interface ListActions {
+  /** Returns false, and tells the user why, if they cannot have another list. */
+  checkListLimit(): boolean;
   createList(name: string): string;
   deleteList(list: TripList): void;
   /** Returns false, and tells the user why, if the list is full. */
@@ -34,6 +36,14 @@ export function useListActions(): ListActions {
   return {
     editList,
     offerUndo,
+
+    checkListLimit() {
+      const isBelowLimit = listsStore.getState().lists.length < MAX_LISTS_PER_USER;
+      if (!isBelowLimit) {
+        showToast({ message: t('limits.lists', { max: MAX_LISTS_PER_USER }) });
+      }
+      return isBelowLimit;
+    },
 
     createList(name) {
       trackUsage('list_created');

@@ -3,12 +3,12 @@ import type { KeyValueStorage } from '../platform/types';
 import * as v from '../treeShaken/valibot';
 import { readStoredValue, writeStoredValue } from './storage';
 
-export interface CachedCatalogue {
+interface CachedCatalogue {
   placesById: ReadonlyMap<string, Place>;
   syncedAt: string;
 }
 
-export interface CatalogueCache {
+interface CatalogueCache {
   /** Returns null if nothing is cached. Rejects if a chunk is missing or corrupt. */
   read(): Promise<CachedCatalogue | null>;
   /**

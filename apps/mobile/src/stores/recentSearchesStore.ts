@@ -20,7 +20,7 @@ const StoredSearchesSchema = v.object({
 });
 
 /** A search result that the user opened. */
-export type RecentSearch = v.InferOutput<typeof RecentSearchSchema>;
+type RecentSearch = v.InferOutput<typeof RecentSearchSchema>;
 
 interface RecentSearchesState {
   /** Newest first. */

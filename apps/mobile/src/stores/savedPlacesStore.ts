@@ -1,8 +1,8 @@
-import * as v from '../treeShaken/valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Place } from '../api/types';
 import type { KeyValueStorage, PlatformAdapters, Unsubscribe } from '../platform/types';
+import * as v from '../treeShaken/valibot';
 import type { CatalogueStore } from './catalogueStore';
 import { coalesceCalls } from './coalesceCalls';
 import type { ListsStore } from './listsStore';

@@ -25,7 +25,10 @@ function computePathLength(distances: DistanceMatrix, path: readonly number[]): 
 }
 
 /** Exchanges two random segments (a double bridge), which no single local move undoes. */
-function perturbPath(path: readonly number[], getRandomInteger: (limit: number) => number) {
+function perturbPath(
+  path: readonly number[],
+  getRandomInteger: (limit: number) => number,
+): { path: number[]; changedNodes: number[] } {
   const cuts = [0, 1, 2, 3]
     .map(() => 1 + getRandomInteger(path.length - 1))
     .sort((first, second) => first - second);

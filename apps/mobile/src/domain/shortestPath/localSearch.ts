@@ -123,7 +123,12 @@ export class LocalSearch {
   }
 
   /** Moves `length` nodes from index `start` to just after the node at index `targetIndex`. */
-  private moveSegment(start: number, length: number, targetIndex: number, isReversed: boolean) {
+  private moveSegment(
+    start: number,
+    length: number,
+    targetIndex: number,
+    isReversed: boolean,
+  ): void {
     const segment = this.path.splice(start, length);
     const insertionIndex = targetIndex < start ? targetIndex + 1 : targetIndex + 1 - length;
 

@@ -14,7 +14,7 @@ export function MapFrame(props: MapFrameProps): ReactElement {
   const { colorScheme, isInteractive = true, accessibilityLabel, style, children } = props;
   const [size, setSize] = useState<Size | null>(null);
 
-  function handleLayout({ nativeEvent }: LayoutChangeEvent) {
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
 
     // A hidden screen reports an empty layout.

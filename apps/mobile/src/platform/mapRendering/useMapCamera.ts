@@ -70,7 +70,7 @@ export function useMapCamera(options: MapCameraOptions): MapCameraController {
     targetCamera.current = null;
   }, []);
 
-  function zoomToBounds(bounds: Bounds, minZoom: number) {
+  function zoomToBounds(bounds: Bounds, minZoom: number): void {
     const { center, zoom } = resolveCamera({ bounds }, size, padding);
     const viewpoint = { center, zoom: Math.max(zoom, minZoom) };
 

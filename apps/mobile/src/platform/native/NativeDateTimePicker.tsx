@@ -8,7 +8,7 @@ const TIME_ZONE_NAME = 'Europe/Stockholm';
 const MONDAY_INDEX = 1;
 
 /** The library's Android component reopens its dialog on every render, so this calls the API. */
-function AndroidPickerDialog({ mode, value, onChange, onClose }: DateTimePickerProps) {
+function AndroidPickerDialog({ mode, value, onChange, onClose }: DateTimePickerProps): null {
   const openDialog = useEffectEvent(() => {
     DateTimePickerAndroid.open({
       mode,

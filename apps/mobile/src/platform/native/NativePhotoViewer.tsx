@@ -21,7 +21,7 @@ export function NativePhotoViewer({
   const { width, height } = useWindowDimensions();
   const isDismissed = useSharedValue(false);
 
-  function handleVerticalPull({ translateY, released }: VerticalPullOptions) {
+  function handleVerticalPull({ translateY, released }: VerticalPullOptions): void {
     'worklet';
     // Gallery reports `released` on every frame of the animation back to the center.
     if (released && Math.abs(translateY) > DISMISS_DISTANCE && !isDismissed.get()) {

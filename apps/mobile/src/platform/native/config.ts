@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { version } from '../../../package.json';
 import type { AppConfig } from '../types';
 
-export interface BuildSettings {
+interface BuildSettings {
   apiUrl?: string;
   contactEmail?: string;
   mapboxToken?: string;

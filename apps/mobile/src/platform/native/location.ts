@@ -5,6 +5,7 @@ import {
   openSettings,
   PERMISSIONS,
   request,
+  type Permission,
   type PermissionStatus,
 } from 'react-native-permissions';
 
@@ -24,7 +25,7 @@ const PERMISSION_BY_STATUS: Record<PermissionStatus, LocationPermission> = {
 };
 
 // An approximate position is enough for a 50 km radius.
-function getPermissionName() {
+function getPermissionName(): Permission {
   return Platform.OS === 'ios'
     ? PERMISSIONS.IOS.LOCATION_WHEN_IN_USE
     : PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION;

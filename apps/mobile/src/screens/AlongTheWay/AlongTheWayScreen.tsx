@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { TripList } from '../../api/types';
 import { Banner } from '../../components/Banner';
-import { Divider } from '../../components/Divider';
+import { RowDivider } from '../../components/Divider';
 import { FilterChips } from '../../components/FilterChips';
 import { DeletedListScreen } from '../../components/lists/DeletedListScreen';
 import { RouteMap } from '../../components/lists/RouteMap';
@@ -79,10 +79,6 @@ function AlongTheWay({ list }: { list: TripList }): ReactElement {
       />
     </View>
   );
-}
-
-function RowDivider(): ReactElement {
-  return <Divider inset={spacing.lg} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -42,7 +42,12 @@ export function StopSheet({ stop, ...menuProps }: StopSheetProps): ReactElement 
   );
 }
 
-function StopMenu({ list, stop, actions, onClose }: StopSheetProps & { stop: TripStop }) {
+function StopMenu({
+  list,
+  stop,
+  actions,
+  onClose,
+}: StopSheetProps & { stop: TripStop }): ReactElement {
   const { t } = useTranslation('lists');
   const navigation = useNavigation();
   const { place, schedule } = stop;

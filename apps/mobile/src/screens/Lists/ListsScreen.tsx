@@ -13,10 +13,8 @@ import { ListNameForm } from '../../components/lists/ListNameForm';
 import { ListProblemBanners, SyncStatusBanner } from '../../components/lists/SyncNotices';
 import { useListNameForm } from '../../components/lists/useListNameForm';
 import { Sheet } from '../../components/Sheet';
-import { MAX_LISTS_PER_USER } from '../../domain/listRules';
 import { useListActions } from '../../hooks/useListActions';
 import { useLists } from '../../hooks/useLists';
-import { useFeedback } from '../../hooks/useServices';
 import type { ListsStackParamList } from '../../navigation/types';
 import { createThemedStyles, spacing } from '../../theme';
 import { ListCard } from './ListCard';
@@ -31,8 +29,7 @@ export function ListsScreen({
   const tabBarHeight = useBottomTabBarHeight();
   const lists = useLists((state) => state.lists);
   const sync = useLists((state) => state.sync);
-  const { showToast } = useFeedback();
-  const { createList } = useListActions();
+  const { checkListLimit, createList } = useListActions();
   const nameForm = useListNameForm();
   const [isCreating, setIsCreating] = useState(false);
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -43,9 +40,7 @@ export function ListsScreen({
   );
 
   function startCreating(): void {
-    if (lists.length >= MAX_LISTS_PER_USER) {
-      showToast({ message: t('limits.lists', { max: MAX_LISTS_PER_USER }) });
-    } else {
+    if (checkListLimit()) {
       setIsCreating(true);
     }
   }

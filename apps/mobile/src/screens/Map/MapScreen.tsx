@@ -55,12 +55,12 @@ export function MapScreen(): ReactElement {
     [navigation],
   );
 
-  function handleCameraIdle({ center, zoom }: MapViewpoint) {
+  function handleCameraIdle({ center, zoom }: MapViewpoint): void {
     setMapCenter(center);
     setIsRegionalView(zoom >= MIN_REGIONAL_ZOOM);
   }
 
-  function handlePlacesPress(placeIds: string[]) {
+  function handlePlacesPress(placeIds: string[]): void {
     if (placeIds.length > 1) {
       setPickerPlaceIds(placeIds);
     } else if (placeIds[0] !== undefined) {

@@ -13,7 +13,7 @@ import { SyncStatusBanner } from '../../components/lists/SyncNotices';
 import { useListNameForm } from '../../components/lists/useListNameForm';
 import { SheetPanel } from '../../components/SheetPanel';
 import { Touchable } from '../../components/Touchable';
-import { containsPlace, MAX_LISTS_PER_USER } from '../../domain/listRules';
+import { containsPlace } from '../../domain/listRules';
 import { useListActions } from '../../hooks/useListActions';
 import { useLists } from '../../hooks/useLists';
 import { useFeedback, usePlatform } from '../../hooks/useServices';
@@ -33,7 +33,7 @@ export function SaveToListScreen({
   const { showToast } = useFeedback();
   const getPlaceName = usePlaceName();
   const lists = useLists((state) => state.lists);
-  const { createList, addPlace, removePlace } = useListActions();
+  const { checkListLimit, createList, addPlace, removePlace } = useListActions();
   const nameForm = useListNameForm();
   const [isCreating, setIsCreating] = useState(lists.length === 0);
 
@@ -45,9 +45,7 @@ export function SaveToListScreen({
   }
 
   function startCreating(): void {
-    if (lists.length >= MAX_LISTS_PER_USER) {
-      showToast({ message: t('limits.lists', { max: MAX_LISTS_PER_USER }) });
-    } else {
+    if (checkListLimit()) {
       setIsCreating(true);
     }
   }

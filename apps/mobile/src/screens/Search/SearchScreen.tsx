@@ -25,14 +25,14 @@ export function SearchScreen(): ReactElement {
   const places = usePlaceSearch(query);
   const townSearch = useTownSearch(query);
 
-  function openPlace(placeId: string) {
+  function openPlace(placeId: string): void {
     Keyboard.dismiss();
     recentSearchesStore.getState().addSearch({ type: 'place', placeId });
     trackUsage('search_used');
     navigation.navigate('PlaceDetail', { placeId });
   }
 
-  function showTown(town: Town) {
+  function showTown(town: Town): void {
     const center = { lat: town.lat, lon: town.lon };
     const zoom = computeNearbyZoom(catalogueStore.getState().places, center);
 
@@ -42,7 +42,7 @@ export function SearchScreen(): ReactElement {
     navigation.goBack();
   }
 
-  function showCategory(category: Category) {
+  function showCategory(category: Category): void {
     const { filters, setFilters } = exploreStore.getState();
 
     setFilters({ ...filters, categories: [category] });

@@ -1,7 +1,6 @@
-import * as v from '../../treeShaken/valibot';
-
 import type { ListRecord } from '../../domain/listRecords';
 import type { KeyValueStorage } from '../../platform/types';
+import * as v from '../../treeShaken/valibot';
 import { readStoredValue, writeStoredValue } from '../storage';
 
 export type ListRecords = ReadonlyMap<string, ListRecord>;

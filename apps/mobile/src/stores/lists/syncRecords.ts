@@ -28,7 +28,11 @@ interface SyncContext {
 }
 
 /** Resends the unanswered mutations if there are any, and otherwise starts new ones. */
-function selectBatch(records: ListRecords, excludedIds: Set<string>, maxSize: number) {
+function selectBatch(
+  records: ListRecords,
+  excludedIds: Set<string>,
+  maxSize: number,
+): ListRecord[] {
   const unansweredRecords = [...records.values()].filter((record) => record.mutation);
   if (unansweredRecords.length > 0) {
     return unansweredRecords;

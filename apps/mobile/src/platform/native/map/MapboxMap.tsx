@@ -57,19 +57,19 @@ export function MapboxMap(props: MapViewProps & { size: Size }): ReactElement {
     toCameraStop({ viewpoint: initialViewpoint, padding, durationMs: 0 }),
   );
 
-  function handleCameraChanged({ gestures }: MapState) {
+  function handleCameraChanged({ gestures }: MapState): void {
     if (gestures.isGestureActive) {
       releaseCamera();
     }
   }
 
-  function handleMapIdle({ properties }: MapState) {
+  function handleMapIdle({ properties }: MapState): void {
     const [lon = 0, lat = 0] = properties.center;
 
     onCameraIdle?.({ center: { lat, lon }, zoom: properties.zoom });
   }
 
-  function handlePress(press: FeaturePress) {
+  function handlePress(press: FeaturePress): void {
     handleFeaturePress(press, { zoomToBounds, onPlacesPress }).catch(logFeaturePressError);
   }
 

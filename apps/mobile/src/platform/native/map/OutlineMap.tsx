@@ -17,7 +17,7 @@ export function OutlineMap(props: MapViewProps & { size: Size }): ReactElement {
     const { center, zoom } = resolveCamera({ bounds: SWEDEN_BOUNDS }, size, padding);
     const origin = projectCoordinates(center);
 
-    function projectToView(coordinates: Coordinates) {
+    function projectToView(coordinates: Coordinates): { x: number; y: number } {
       const { x, y } = projectCoordinates(coordinates);
 
       return {

@@ -62,7 +62,7 @@ export function useMapboxStyle(colorScheme: MapViewProps['colorScheme']): Mapbox
   );
 
   // Later events concern single tiles or the bundled style.
-  function settleLoading(result: StyleStatus) {
+  function settleLoading(result: StyleStatus): void {
     setStatus((current) => (current === 'loading' ? result : current));
   }
 

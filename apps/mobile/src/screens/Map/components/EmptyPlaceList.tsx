@@ -51,7 +51,15 @@ export function EmptyPlaceList(): ReactElement {
 }
 
 /** More compact than EmptyState, so that its button fits the half sheet of a small phone. */
-function Message({ title, text, children }: { title: string; text: string; children?: ReactNode }) {
+function Message({
+  title,
+  text,
+  children,
+}: {
+  title: string;
+  text: string;
+  children?: ReactNode;
+}): ReactElement {
   return (
     <View style={styles.message}>
       <AppText variant="name" role="heading" isCentered>
@@ -65,7 +73,7 @@ function Message({ title, text, children }: { title: string; text: string; child
   );
 }
 
-function SkeletonRows() {
+function SkeletonRows(): ReactElement {
   const { t } = useTranslation('map');
 
   return (

@@ -21,7 +21,7 @@ export function ListNotices(): ReactElement {
 }
 
 /** Says why Nearby is measured from the map center. */
-function LocationNotice() {
+function LocationNotice(): ReactElement | null {
   const { t } = useTranslation(['map', 'common']);
   const status = useLocation((state) => (state.position ? 'located' : state.status));
   const isRelevant = useExplore((state) => state.tab === 'nearby' && !state.originSelection);
@@ -54,7 +54,7 @@ function LocationNotice() {
 }
 
 /** Says why the cached places may be out of date. */
-function SyncNotice() {
+function SyncNotice(): ReactElement | null {
   const { t } = useTranslation(['map', 'common']);
   const isOnline = useIsOnline();
   const hasSyncFailed = useCatalogue((state) => state.syncError !== null && !state.isSyncing);

@@ -35,7 +35,7 @@ export function MapControls({ onLayout, onFilterPress }: MapControlsProps): Reac
   );
   const categoryCount = filters.categories.length;
 
-  function changeFilters(newFilters: PlaceFilters) {
+  function changeFilters(newFilters: PlaceFilters): void {
     exploreStore.getState().setFilters(newFilters);
     trackUsage('filter_used');
   }

@@ -5,12 +5,11 @@ import { memo, useCallback, useEffect, useRef, useState, type ReactElement } fro
 import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '../../../api/types';
-import { Divider } from '../../../components/Divider';
+import { RowDivider } from '../../../components/Divider';
 import { ListSummary } from '../../../components/ListSummary';
 import { PlaceRow } from '../../../components/PlaceRow';
 import { useExplore } from '../../../hooks/useExplore';
 import { useUserServices } from '../../../hooks/useServices';
-import { spacing } from '../../../theme';
 import { useTabContent, type PlaceEntry } from '../hooks/useTabContent';
 import { EmptyPlaceList } from './EmptyPlaceList';
 import { ListNotices } from './ListNotices';
@@ -55,7 +54,7 @@ export const PlaceList = memo(function PlaceList({
     [onPlacePress],
   );
 
-  async function refreshPlaces() {
+  async function refreshPlaces(): Promise<void> {
     setIsRefreshing(true);
     void locationStore.getState().refresh();
     await catalogueStore.getState().sync();
@@ -94,10 +93,6 @@ export const PlaceList = memo(function PlaceList({
 
 function getPlaceId({ place }: PlaceEntry): string {
   return place.id;
-}
-
-function RowDivider() {
-  return <Divider inset={spacing.lg} />;
 }
 
 const styles = StyleSheet.create({

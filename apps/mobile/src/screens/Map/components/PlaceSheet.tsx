@@ -107,7 +107,7 @@ export function PlaceSheet({
     [onHeaderLayout],
   );
 
-  function reportIndex(newIndex: number) {
+  function reportIndex(newIndex: number): void {
     if (newIndex >= SHEET_INDEX.collapsed) {
       onIndexChange(newIndex);
     }

@@ -19,13 +19,13 @@ export function PlaceSheetHeader(): ReactElement {
   const selectedTab = useExplore((state) => state.tab);
   const selectTab = useExplore((state) => state.selectTab);
 
-  function toggleSize() {
+  function toggleSize(): void {
     const index = Math.round(animatedIndex.get());
 
     snapToIndex(index === SHEET_INDEX.half ? SHEET_INDEX.expanded : SHEET_INDEX.half);
   }
 
-  function handleTabPress(tab: ExploreTab) {
+  function handleTabPress(tab: ExploreTab): void {
     if (tab === selectedTab || Math.round(animatedIndex.get()) === SHEET_INDEX.collapsed) {
       toggleSize();
     }

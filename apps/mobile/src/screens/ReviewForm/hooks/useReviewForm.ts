@@ -53,7 +53,10 @@ export function useReviewForm(placeId: string, ownReview: Review | null): Review
     }
   }, [status, navigation]);
 
-  async function finishAfter(request: Promise<Review | null>, successMessage: string) {
+  async function finishAfter(
+    request: Promise<Review | null>,
+    successMessage: string,
+  ): Promise<void> {
     setRequestError(null);
     try {
       const savedReview = await request;

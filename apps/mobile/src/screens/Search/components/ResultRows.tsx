@@ -104,7 +104,14 @@ interface ResultRowProps {
   onPress: () => void;
 }
 
-function ResultRow({ testID, thumbnail, title, subtitle, coordinates, onPress }: ResultRowProps) {
+function ResultRow({
+  testID,
+  thumbnail,
+  title,
+  subtitle,
+  coordinates,
+  onPress,
+}: ResultRowProps): ReactElement {
   const styles = useStyles();
   const { formatDistance } = useFormatter();
   const userPosition = useLocation((state) => state.position);
@@ -127,7 +134,7 @@ function ResultRow({ testID, thumbnail, title, subtitle, coordinates, onPress }:
   );
 }
 
-function MatchedText({ text, query }: { text: string; query: string }) {
+function MatchedText({ text, query }: { text: string; query: string }): (ReactElement | string)[] {
   const styles = useStyles();
 
   return splitByMatches(text, query).map((segment, index) =>

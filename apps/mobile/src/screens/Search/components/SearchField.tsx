@@ -20,7 +20,7 @@ export function SearchField({ text, onChangeText }: SearchFieldProps): ReactElem
   const { colors, colorScheme } = useTheme();
   const inputRef = useRef<TextInput>(null);
 
-  function clearText() {
+  function clearText(): void {
     onChangeText('');
     inputRef.current?.focus();
   }

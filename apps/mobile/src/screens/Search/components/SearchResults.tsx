@@ -86,7 +86,11 @@ export function SearchResults({
   );
 }
 
-function TownSearchNotice({ townSearch: { status, retry } }: { townSearch: TownSearch }) {
+function TownSearchNotice({
+  townSearch: { status, retry },
+}: {
+  townSearch: TownSearch;
+}): ReactElement | null {
   const { t } = useTranslation(['map', 'common']);
 
   if (status === 'offline') {
@@ -111,7 +115,7 @@ function TownResults({
   query,
   townSearch: { status, towns },
   onTownPress,
-}: Pick<SearchResultsProps, 'query' | 'townSearch' | 'onTownPress'>) {
+}: Pick<SearchResultsProps, 'query' | 'townSearch' | 'onTownPress'>): ReactElement | null {
   const { t } = useTranslation('map');
 
   if (status !== 'loading' && towns.length === 0) {

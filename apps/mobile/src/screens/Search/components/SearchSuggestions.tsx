@@ -60,7 +60,7 @@ export function SearchSuggestions({
   );
 }
 
-function RecentSearches({ onPlacePress, onTownPress }: RecentSearchesProps) {
+function RecentSearches({ onPlacePress, onTownPress }: RecentSearchesProps): ReactElement | null {
   const { t } = useTranslation(['map', 'common']);
   const { showToast } = useFeedback();
   const { searches, setSearches } = useStore(useUserServices().recentSearchesStore);
@@ -77,7 +77,7 @@ function RecentSearches({ onPlacePress, onTownPress }: RecentSearchesProps) {
     return place ? <PlaceResultRow key={key} place={place} query="" onPress={onPlacePress} /> : [];
   });
 
-  function clearSearches() {
+  function clearSearches(): void {
     setSearches([]);
     showToast({
       message: t('search.recentCleared'),

@@ -1,7 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { FAKE_API_URL } from '../../../dev/fake-server/fakeServer';
-import { openLink, pressButton, setOnline, settleApp, typeText } from '../../support/renderApp';
+import {
+  openLink,
+  openTab,
+  pressButton,
+  setOnline,
+  settleApp,
+  typeText,
+} from '../../support/renderApp';
 import { buildList, buildManyPlaces, KALMAR, launchListsTab } from './listFixtures';
 
 const PHOTO = {
@@ -74,4 +81,15 @@ it('fetches the photos of a place saved offline when the phone reconnects', asyn
     FAKE_API_URL + PHOTO.thumbnailUrl,
     FAKE_API_URL + PHOTO.url,
   ]);
+});
+
+it('marks the row of a saved place', async () => {
+  await launchListsTab([buildList('Summer', [KALMAR])]);
+
+  await openTab('Map');
+
+  const rows = await screen.findAllByTestId('place-row');
+  const savedRows = rows.filter((row) => within(row).queryByLabelText('Saved'));
+  expect(savedRows).toHaveLength(1);
+  expect(savedRows[0]).toHaveTextContent(/Kalmar/);
 });

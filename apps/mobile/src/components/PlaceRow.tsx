@@ -9,6 +9,7 @@ import { useFormatter } from '../hooks/useFormatter';
 import { radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { SavedBadge } from './lists/SavedBadge';
 import { OpenStatusText } from './OpenStatusText';
 import { CATEGORY_ICONS } from './placeIcons';
 import { PlacePhoto } from './PlacePhoto';
@@ -50,11 +51,14 @@ export const PlaceRow = memo(function PlaceRow({
   return (
     <View style={styles.row}>
       <Touchable testID="place-row" onPress={() => onPress(place.id)} style={styles.button}>
-        <PlacePhoto
-          category={place.category}
-          path={place.photos[0]?.thumbnailUrl}
-          style={styles.photo}
-        />
+        <View>
+          <PlacePhoto
+            category={place.category}
+            path={place.photos[0]?.thumbnailUrl}
+            style={styles.photo}
+          />
+          <SavedBadge placeId={place.id} />
+        </View>
         <View style={styles.texts}>
           <View style={styles.titleLine}>
             <View style={styles.title}>

@@ -76,6 +76,15 @@ test('map filters', async ({ page }) => {
   await captureMap(page, 'map-no-results');
 });
 
+test('map of a region', async ({ page }) => {
+  await launchSignedIn(page, await createTestAccount());
+  await searchFor(page, 'oland');
+  await captureScreenshots(page, 'search-region');
+
+  await page.getByTestId('region-result').click();
+  await captureMap(page, 'map-region');
+});
+
 test('map far from any place', async ({ page }) => {
   await changeCatalogue(page, (places) => places.filter((place) => place.lat < 66));
   await launchSignedIn(page, await createTestAccount(), {

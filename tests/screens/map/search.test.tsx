@@ -9,7 +9,15 @@ import {
   setOnline,
   settleApp,
 } from '../../support/renderApp';
-import { getMapProps, getPinIds, IN_LYSEKIL, PLACES, pressControl, VISBY } from './mapFixtures';
+import {
+  getMapProps,
+  getPinIds,
+  getRowNames,
+  IN_LYSEKIL,
+  PLACES,
+  pressControl,
+  VISBY,
+} from './mapFixtures';
 
 const SEARCH_TIMEOUT = { timeout: 10_000 };
 const LIGHTHOUSES = ['1', '2', '3', '4', '5'].map((id) =>
@@ -148,6 +156,54 @@ describe('towns', () => {
     await pressButton('Try again');
 
     expect(await findTownResults()).toHaveLength(1);
+  });
+});
+
+describe('regions', () => {
+  async function selectRegion(name: string) {
+    typeQuery(name);
+    fireEvent.press(await screen.findByTestId('region-result'));
+    await settleApp();
+  }
+
+  it('lists the places of the chosen region, also offline', async () => {
+    await setOnline(await launchSearch(), false);
+
+    await selectRegion('gotland');
+
+    expect(screen.getByText('1 place in and around Gotland')).toBeVisible();
+    expect(getRowNames()).toEqual(['Själsö bageri']);
+  });
+
+  it.each([
+    ['Popular', ['Smögen', 'Gårdsbutiken', 'Hundkaféet']],
+    ['Hidden gems', ['Gårdsbutiken']],
+  ])('limits %s to the region', async (tab, expectedNames) => {
+    await launchSearch();
+    await selectRegion('bohuslan');
+
+    await pressControl('tab', tab);
+
+    expect(getRowNames()).toEqual(expectedNames);
+  });
+
+  it('measures from the user again when the region is cleared', async () => {
+    await launchSearch();
+    await selectRegion('gotland');
+
+    await pressButton('Stop showing places near Gotland');
+
+    expect(screen.getByText('3 places within 50 km of you')).toBeVisible();
+  });
+
+  it('lists the region among the recent searches after a restart', async () => {
+    const phone = await launchSearch();
+    await selectRegion('gotland');
+
+    await restartApp(phone);
+    await openSearch();
+
+    expect(screen.getByTestId('region-result')).toHaveTextContent(/Gotland/);
   });
 });
 

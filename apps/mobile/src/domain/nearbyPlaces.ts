@@ -2,15 +2,25 @@ import type { Place } from '../api/types';
 import { computeDistanceKm, type Coordinates } from './geo';
 import { computeZoom } from './mapProjection';
 import { sortByDistance, type PlaceDistance } from './placeSorting';
+import type { Region } from './regions';
 
 export const NEARBY_RADIUS_KM = 50;
 const FALLBACK_PLACE_COUNT = 20;
 
 /** An origin that the user selected in preference to their own position. */
 export type OriginSelection =
-  { type: 'town'; name: string; coordinates: Coordinates } | { type: 'mapCenter' };
+  | { type: 'town'; name: string; coordinates: Coordinates }
+  | ({ type: 'region'; coordinates: Coordinates } & Region)
+  | { type: 'mapCenter' };
 
 export type NearbyOrigin = (OriginSelection | { type: 'user' }) & { coordinates: Coordinates };
+
+/** Returns true for an origin that was chosen in Search, and therefore has a name. */
+export function isSearchResult(
+  origin: OriginSelection | NearbyOrigin | null,
+): origin is Extract<OriginSelection, { name: string }> {
+  return origin?.type === 'town' || origin?.type === 'region';
+}
 
 /** Returns the selected origin, else the user's position, else the map center. */
 export function resolveNearbyOrigin(
@@ -18,7 +28,7 @@ export function resolveNearbyOrigin(
   userPosition: Coordinates | null,
   mapCenter: Coordinates,
 ): NearbyOrigin {
-  if (selection?.type === 'town') {
+  if (isSearchResult(selection)) {
     return selection;
   }
 

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { SWEDEN_BOUNDS, computeDistanceKm, type Coordinates } from '../domain/geo';
 import type { OriginSelection } from '../domain/nearbyPlaces';
 import { EMPTY_FILTERS, type PlaceFilters } from '../domain/placeFilters';
+import { computeRegionViewpoint, type Region } from '../domain/regions';
 import type { MapCamera, MapViewpoint } from '../platform/map';
 
 export const EXPLORE_TABS = ['nearby', 'popular', 'gems'] as const;
@@ -28,6 +29,8 @@ export interface ExploreState {
   setMapCenter(mapCenter: Coordinates): void;
   /** Moves the map to the town and makes it Nearby's origin. */
   showTown(name: string, viewpoint: MapViewpoint): void;
+  /** Frames the region and lists its places under Nearby. */
+  showRegion(region: Region): void;
   /** Moves the map to the user's position and clears the selected origin. */
   showUserPosition(viewpoint: MapViewpoint): void;
   selectOrigin(originSelection: OriginSelection | null): void;
@@ -58,6 +61,17 @@ export function createExploreStore(): ExploreStore {
       set({
         tab: 'nearby',
         originSelection: { type: 'town', name, coordinates: viewpoint.center },
+        camera: viewpoint,
+        mapCenter: viewpoint.center,
+      });
+    },
+
+    showRegion(region) {
+      const viewpoint = computeRegionViewpoint(region);
+
+      set({
+        tab: 'nearby',
+        originSelection: { type: 'region', ...region, coordinates: viewpoint.center },
         camera: viewpoint,
         mapCenter: viewpoint.center,
       });

@@ -9,6 +9,7 @@ const MAX_SEARCH_COUNT = 6;
 
 const RecentSearchSchema = v.variant('type', [
   v.object({ type: v.literal('place'), placeId: v.string() }),
+  v.object({ type: v.literal('region'), name: v.string() }),
   v.object({
     type: v.literal('town'),
     town: v.object({ name: v.string(), county: v.string(), lat: v.number(), lon: v.number() }),
@@ -38,9 +39,14 @@ interface RecentSearchesDependencies {
 }
 
 export function getSearchKey(search: RecentSearch): string {
-  return search.type === 'place'
-    ? `place:${search.placeId}`
-    : `town:${search.town.lat},${search.town.lon}`;
+  switch (search.type) {
+    case 'place':
+      return `place:${search.placeId}`;
+    case 'region':
+      return `region:${search.name}`;
+    case 'town':
+      return `town:${search.town.lat},${search.town.lon}`;
+  }
 }
 
 export function createRecentSearchesStore({

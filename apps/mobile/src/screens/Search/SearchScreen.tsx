@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Category, Town } from '../../api/types';
 import { computeNearbyZoom } from '../../domain/nearbyPlaces';
+import { searchRegions, type Region } from '../../domain/regions';
 import { useUserServices } from '../../hooks/useServices';
 import { createThemedStyles } from '../../theme';
 import { SearchField } from './components/SearchField';
@@ -42,6 +43,13 @@ export function SearchScreen(): ReactElement {
     navigation.goBack();
   }
 
+  function showRegion(region: Region): void {
+    recentSearchesStore.getState().addSearch({ type: 'region', name: region.name });
+    trackUsage('search_used');
+    exploreStore.getState().showRegion(region);
+    navigation.goBack();
+  }
+
   function showCategory(category: Category): void {
     const { filters, setFilters } = exploreStore.getState();
 
@@ -58,15 +66,18 @@ export function SearchScreen(): ReactElement {
           <SearchSuggestions
             onPlacePress={openPlace}
             onTownPress={showTown}
+            onRegionPress={showRegion}
             onCategoryPress={showCategory}
           />
         ) : (
           <SearchResults
             query={query}
+            regions={searchRegions(query)}
             places={places}
             townSearch={townSearch}
             onPlacePress={openPlace}
             onTownPress={showTown}
+            onRegionPress={showRegion}
           />
         )}
       </KeyboardAvoidingView>

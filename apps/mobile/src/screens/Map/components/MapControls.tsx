@@ -12,6 +12,7 @@ import { FilterChips } from '../../../components/FilterChips';
 import { FrostedBackground } from '../../../components/FrostedBackground';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
+import { isSearchResult } from '../../../domain/nearbyPlaces';
 import type { PlaceFilters } from '../../../domain/placeFilters';
 import { useExplore } from '../../../hooks/useExplore';
 import { useUserServices } from '../../../hooks/useServices';
@@ -30,8 +31,8 @@ export function MapControls({ onLayout, onFilterPress }: MapControlsProps): Reac
   const navigation = useNavigation();
   const { exploreStore, trackUsage } = useUserServices();
   const filters = useExplore((state) => state.filters);
-  const townName = useExplore(({ originSelection }) =>
-    originSelection?.type === 'town' ? originSelection.name : null,
+  const originName = useExplore(({ originSelection }) =>
+    isSearchResult(originSelection) ? originSelection.name : null,
   );
   const categoryCount = filters.categories.length;
 
@@ -49,26 +50,26 @@ export function MapControls({ onLayout, onFilterPress }: MapControlsProps): Reac
       <View style={styles.searchBar}>
         <FrostedBackground borderRadius={radii.pill} />
         <Touchable
-          aria-label={townName === null ? undefined : `${t('search.placeholder')}: ${townName}`}
+          aria-label={originName === null ? undefined : `${t('search.placeholder')}: ${originName}`}
           onPress={() => navigation.navigate('Search')}
           style={styles.searchButton}
         >
           <Image aria-hidden source={mark} style={styles.mark} />
           <AppText
-            variant={townName === null ? 'body' : 'bodyStrong'}
-            color={townName === null ? 'textSecondary' : 'text'}
+            variant={originName === null ? 'body' : 'bodyStrong'}
+            color={originName === null ? 'textSecondary' : 'text'}
             numberOfLines={1}
             maxFontSizeMultiplier={1.5}
             style={styles.searchText}
           >
-            {townName ?? t('search.placeholder')}
+            {originName ?? t('search.placeholder')}
           </AppText>
         </Touchable>
-        {townName !== null && (
+        {originName !== null && (
           <IconButton
             icon={faXmark}
             color="textSecondary"
-            label={t('clearTown', { town: townName })}
+            label={t('clearTown', { town: originName })}
             onPress={() => exploreStore.getState().selectOrigin(null)}
           />
         )}

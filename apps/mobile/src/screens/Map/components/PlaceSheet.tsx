@@ -16,6 +16,7 @@ import { BackHandler, View, type LayoutChangeEvent } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { SheetBackground } from '../../../components/SheetBackground';
+import { isSearchResult } from '../../../domain/nearbyPlaces';
 import { useUserServices } from '../../../hooks/useServices';
 import { INITIAL_CAMERA } from '../../../stores/exploreStore';
 import { spacing } from '../../../theme';
@@ -62,11 +63,11 @@ export function PlaceSheet({
     [onIndexChange],
   );
 
-  // A chosen town, or the first position, shows both its pins and its rows.
+  // A chosen town or region, or the first position, shows both its pins and its rows.
   useEffect(
     () =>
       exploreStore.subscribe(({ camera, originSelection }, { camera: previousCamera }) => {
-        const isNewOrigin = originSelection?.type === 'town' || previousCamera === INITIAL_CAMERA;
+        const isNewOrigin = isSearchResult(originSelection) || previousCamera === INITIAL_CAMERA;
 
         if (camera !== previousCamera && 'center' in camera && isNewOrigin) {
           snapToIndex(SHEET_INDEX.half);

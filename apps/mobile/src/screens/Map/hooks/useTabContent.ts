@@ -2,10 +2,12 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Place } from '../../../api/types';
-import { computeDistanceKm } from '../../../domain/geo';
+import { computeDistanceKm, type Coordinates } from '../../../domain/geo';
 import { findNearbyPlaces, NEARBY_RADIUS_KM } from '../../../domain/nearbyPlaces';
 import { sortByDistance, sortByPopularity } from '../../../domain/placeSorting';
+import { filterByRegion, type Region } from '../../../domain/regions';
 import { useExplore } from '../../../hooks/useExplore';
+import type { ExploreTab } from '../../../stores/exploreStore';
 import { useNearbyOrigin } from './useNearbyOrigin';
 
 export interface PlaceEntry {
@@ -19,6 +21,23 @@ interface TabContent {
   summary: string;
 }
 
+/** A region limits every tab. Its center is no landmark, so the rows show no distance. */
+function selectRegionPlaces(
+  places: Place[],
+  region: Region & { coordinates: Coordinates },
+  tab: ExploreTab,
+): Place[] {
+  const regionPlaces = filterByRegion(places, region);
+
+  if (tab === 'popular') {
+    return sortByPopularity(regionPlaces);
+  }
+
+  return sortByDistance(regionPlaces, region.coordinates)
+    .map((entry) => entry.place)
+    .filter((place) => tab === 'nearby' || place.isGem);
+}
+
 /** Returns the rows of the selected tab from the filtered `places`. */
 export function useTabContent(places: Place[]): TabContent {
   const { t } = useTranslation('map');
@@ -26,6 +45,16 @@ export function useTabContent(places: Place[]): TabContent {
   const origin = useNearbyOrigin();
 
   return useMemo(() => {
+    if (origin.type === 'region') {
+      const entries = selectRegionPlaces(places, origin, tab).map((place) => ({ place }));
+      const values = { count: entries.length, region: origin.name };
+
+      return {
+        entries,
+        summary: t(`summary.region.${tab === 'gems' ? 'gems' : 'places'}`, values),
+      };
+    }
+
     const town = origin.type === 'town' ? origin.name : '';
 
     if (tab === 'popular') {

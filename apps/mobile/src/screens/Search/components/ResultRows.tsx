@@ -1,4 +1,5 @@
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import { faMap } from '@fortawesome/free-solid-svg-icons/faMap';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
@@ -11,6 +12,7 @@ import { Skeleton } from '../../../components/Skeleton';
 import { Touchable } from '../../../components/Touchable';
 import { computeDistanceKm, type Coordinates } from '../../../domain/geo';
 import { countNearbyPlaces } from '../../../domain/nearbyPlaces';
+import { filterByRegion, type Region } from '../../../domain/regions';
 import { splitByMatches } from '../../../domain/searchText';
 import { useLocation } from '../../../hooks/useExplore';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -68,7 +70,7 @@ export function TownResultRow({ town, query, onPress }: TownResultRowProps): Rea
     <ResultRow
       testID="town-result"
       thumbnail={
-        <View style={[styles.thumbnail, styles.townThumbnail]}>
+        <View style={[styles.thumbnail, styles.iconThumbnail]}>
           <Icon icon={faLocationDot} size={18} color="primary" />
         </View>
       }
@@ -76,6 +78,32 @@ export function TownResultRow({ town, query, onPress }: TownResultRowProps): Rea
       subtitle={count > 0 ? `${town.county} · ${t('search.nearbyCount', { count })}` : town.county}
       coordinates={town}
       onPress={() => onPress(town)}
+    />
+  );
+}
+
+interface RegionResultRowProps {
+  region: Region;
+  query: string;
+  onPress: (region: Region) => void;
+}
+
+export function RegionResultRow({ region, query, onPress }: RegionResultRowProps): ReactElement {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  const count = useCatalogue((state) => filterByRegion(state.places, region).length);
+
+  return (
+    <ResultRow
+      testID="region-result"
+      thumbnail={
+        <View style={[styles.thumbnail, styles.iconThumbnail]}>
+          <Icon icon={faMap} size={18} color="primary" />
+        </View>
+      }
+      title={<MatchedText text={region.name} query={query} />}
+      subtitle={t('summary.region.places', { count, region: region.name })}
+      onPress={() => onPress(region)}
     />
   );
 }
@@ -100,7 +128,7 @@ interface ResultRowProps {
   thumbnail: ReactNode;
   title: ReactNode;
   subtitle: ReactNode;
-  coordinates: Coordinates;
+  coordinates?: Coordinates;
   onPress: () => void;
 }
 
@@ -125,7 +153,7 @@ function ResultRow({
           {subtitle}
         </AppText>
       </View>
-      {userPosition && (
+      {userPosition && coordinates && (
         <AppText variant="caption" color="textSecondary">
           {formatDistance(computeDistanceKm(userPosition, coordinates))}
         </AppText>
@@ -157,7 +185,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.sm,
   },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.sm },
-  townThumbnail: {
+  iconThumbnail: {
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.primarySoft,

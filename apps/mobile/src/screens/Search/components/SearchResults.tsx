@@ -1,4 +1,3 @@
-import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
@@ -9,9 +8,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Place, Town } from '../../../api/types';
 import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
+import { NO_CONNECTION_ICON } from '../../../components/noConnectionIcon';
+import type { Region } from '../../../domain/regions';
 import { spacing } from '../../../theme';
 import type { TownSearch } from '../hooks/useTownSearch';
-import { PlaceResultRow, SkeletonResultRow, TownResultRow } from './ResultRows';
+import { PlaceResultRow, RegionResultRow, SkeletonResultRow, TownResultRow } from './ResultRows';
 import { SectionHeader } from './SectionHeader';
 
 /** Few enough that the first town shows above the keyboard. */
@@ -19,19 +20,23 @@ const COLLAPSED_PLACE_COUNT = 3;
 
 interface SearchResultsProps {
   query: string;
+  regions: Region[];
   places: Place[];
   townSearch: TownSearch;
   onPlacePress: (placeId: string) => void;
   onTownPress: (town: Town) => void;
+  onRegionPress: (region: Region) => void;
 }
 
 /** Towns arrive later than places, so they come last, where they move no row under a finger. */
 export function SearchResults({
   query,
+  regions,
   places,
   townSearch,
   onPlacePress,
   onTownPress,
+  onRegionPress,
 }: SearchResultsProps): ReactElement {
   const { t } = useTranslation('map');
   const insets = useSafeAreaInsets();
@@ -46,7 +51,8 @@ export function SearchResults({
         onPress: () => setExpandedQuery(query),
       };
   const hasNoMatches =
-    places.length === 0 && townSearch.towns.length === 0 && townSearch.status !== 'loading';
+    regions.length + places.length + townSearch.towns.length === 0 &&
+    townSearch.status !== 'loading';
 
   return (
     <FlashList
@@ -62,6 +68,15 @@ export function SearchResults({
       ListHeaderComponent={
         <>
           <TownSearchNotice townSearch={townSearch} />
+          {regions.length > 0 && <SectionHeader title={t('search.regions')} />}
+          {regions.map((region) => (
+            <RegionResultRow
+              key={region.name}
+              region={region}
+              query={query}
+              onPress={onRegionPress}
+            />
+          ))}
           {places.length > 0 && (
             <SectionHeader
               title={t('search.places')}
@@ -94,13 +109,13 @@ function TownSearchNotice({
   const { t } = useTranslation(['map', 'common']);
 
   if (status === 'offline') {
-    return <Banner icon={faCloudArrowDown} message={t('search.offline')} style={styles.banner} />;
+    return <Banner icon={NO_CONNECTION_ICON} message={t('search.offline')} style={styles.banner} />;
   }
 
   if (status === 'failed') {
     return (
       <Banner
-        icon={faCloudArrowDown}
+        icon={NO_CONNECTION_ICON}
         message={t('search.townsFailed')}
         action={{ label: t('common:actions.retry'), onPress: retry }}
         style={styles.banner}

@@ -11,15 +11,17 @@ import { CATEGORY_ICONS } from '../../../components/placeIcons';
 import { PlacePhoto } from '../../../components/PlacePhoto';
 import { Touchable } from '../../../components/Touchable';
 import { CATEGORIES } from '../../../domain/placeFilters';
+import { REGIONS, type Region } from '../../../domain/regions';
 import { useCatalogue, useFeedback, useUserServices } from '../../../hooks/useServices';
 import { getSearchKey } from '../../../stores/recentSearchesStore';
 import { radii, spacing } from '../../../theme';
-import { PlaceResultRow, TownResultRow } from './ResultRows';
+import { PlaceResultRow, RegionResultRow, TownResultRow } from './ResultRows';
 import { SectionHeader } from './SectionHeader';
 
 interface RecentSearchesProps {
   onPlacePress: (placeId: string) => void;
   onTownPress: (town: Town) => void;
+  onRegionPress: (region: Region) => void;
 }
 
 interface SearchSuggestionsProps extends RecentSearchesProps {
@@ -30,6 +32,7 @@ interface SearchSuggestionsProps extends RecentSearchesProps {
 export function SearchSuggestions({
   onPlacePress,
   onTownPress,
+  onRegionPress,
   onCategoryPress,
 }: SearchSuggestionsProps): ReactElement {
   const { t } = useTranslation(['map', 'common']);
@@ -41,7 +44,11 @@ export function SearchSuggestions({
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
     >
-      <RecentSearches onPlacePress={onPlacePress} onTownPress={onTownPress} />
+      <RecentSearches
+        onPlacePress={onPlacePress}
+        onTownPress={onTownPress}
+        onRegionPress={onRegionPress}
+      />
       <SectionHeader title={t('search.browse')} />
       <View style={styles.grid}>
         {CATEGORIES.map((category) => (
@@ -60,7 +67,11 @@ export function SearchSuggestions({
   );
 }
 
-function RecentSearches({ onPlacePress, onTownPress }: RecentSearchesProps): ReactElement | null {
+function RecentSearches({
+  onPlacePress,
+  onTownPress,
+  onRegionPress,
+}: RecentSearchesProps): ReactElement | null {
   const { t } = useTranslation(['map', 'common']);
   const { showToast } = useFeedback();
   const { searches, setSearches } = useStore(useUserServices().recentSearchesStore);
@@ -71,6 +82,12 @@ function RecentSearches({ onPlacePress, onTownPress }: RecentSearchesProps): Rea
 
     if (search.type === 'town') {
       return <TownResultRow key={key} town={search.town} query="" onPress={onTownPress} />;
+    }
+
+    if (search.type === 'region') {
+      return REGIONS.filter(({ name }) => name === search.name).map((region) => (
+        <RegionResultRow key={key} region={region} query="" onPress={onRegionPress} />
+      ));
     }
 
     const place = placesById.get(search.placeId);

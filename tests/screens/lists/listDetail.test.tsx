@@ -99,6 +99,16 @@ describe('editing', () => {
     expect(getStopNames()).toEqual(['Växjö', 'Borgholm', 'Kalmar']);
   });
 
+  it('dismisses a toast when a sheet opens', async () => {
+    await launchListDetail(STOPS);
+    await openStopMenu('Kalmar');
+    await pressButton('Remove from list');
+
+    await openStopMenu('Borgholm');
+
+    expect(screen.queryByText('Undo', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('removes a stop, and returns it to its position on undo', async () => {
     await launchListDetail(STOPS);
     await openStopMenu('Kalmar');

@@ -7,6 +7,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '../hooks/useServices';
 import { createThemedStyles, spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -36,9 +37,13 @@ export function SheetPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { feedbackStore } = useServices();
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+
+  // An earlier toast would cover the sheet's rows.
+  useEffect(() => feedbackStore.getState().dismissToast(), [feedbackStore]);
 
   useEffect(() => {
     if (isClosing) {

@@ -6,7 +6,7 @@ import { AppText } from '../AppText';
 
 export const AVATAR_SIZE = 40;
 
-function getInitials(name: string): string {
+export function getInitials(name: string): string {
   const firstLetters = name.split(/\s+/).map((word) => [...word][0] ?? '');
 
   return firstLetters.slice(0, 2).join('').toUpperCase();

@@ -1,5 +1,4 @@
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
-import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import type { PlaceReviews } from '../../hooks/useReviews';
 import { useIsOnline } from '../../hooks/useServices';
 import { radii, spacing } from '../../theme';
 import { Banner } from '../Banner';
+import { NO_CONNECTION_ICON } from '../noConnectionIcon';
 import { Skeleton } from '../Skeleton';
 import { AVATAR_SIZE } from './AuthorAvatar';
 
@@ -20,7 +20,7 @@ export function ReviewsStatus({ placeReviews }: { placeReviews: PlaceReviews }):
   const { error, isFetching, retry } = placeReviews;
 
   if (!isOnline) {
-    return <Banner icon={faWifi} message={t('reviews.offline')} />;
+    return <Banner icon={NO_CONNECTION_ICON} message={t('reviews.offline')} />;
   }
 
   if (error && !isFetching) {

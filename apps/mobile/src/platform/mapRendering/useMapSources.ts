@@ -38,6 +38,7 @@ export function useMapSources(
   fonts: FontStack | null,
 ): MapSource[] {
   const colors = MAP_COLORS[colorScheme];
+  const hasStops = stops !== undefined;
 
   const placeSources = useMemo((): MapSource[] => {
     const shape = places ? buildPlaceShape(places) : NO_FEATURES;
@@ -50,13 +51,17 @@ export function useMapSources(
 
     // Names have their own source, so a glyph range missing from the offline cache hides no pin.
     const nameLayers = [buildPlaceNameLayer(colors, fonts)];
-    const markerLayers = [buildPinLayer(), ...buildClusterLayers(colors, fonts)];
+    // In the accent color, a cluster's count would read as the number of a stop.
+    const clusterColors = hasStops
+      ? { ...colors, accent: colors.labelHalo, onAccent: colors.label }
+      : colors;
+    const markerLayers = [buildPinLayer(), ...buildClusterLayers(clusterColors, fonts)];
 
     return [
       { id: 'place-names', shape, isClustered: true, isPressable: false, layers: nameLayers },
       { id: 'places', shape, isClustered: true, isPressable: true, layers: markerLayers },
     ];
-  }, [places, colors, fonts]);
+  }, [places, hasStops, colors, fonts]);
 
   const routeSource = useMemo(
     (): MapSource => ({

@@ -1,5 +1,4 @@
 import { faUserCheck } from '@fortawesome/free-solid-svg-icons/faUserCheck';
-import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
+import { NO_CONNECTION_ICON } from '../../components/noConnectionIcon';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Skeleton } from '../../components/Skeleton';
 import { useBlockedAuthors } from '../../hooks/useBlockedAuthors';
@@ -32,7 +32,7 @@ function BlockedAuthorsContent(): ReactElement {
   if (!authors && error) {
     return (
       <EmptyState
-        icon={faWifi}
+        icon={NO_CONNECTION_ICON}
         title={t('blockedAuthors.loadFailedTitle')}
         message={getErrorMessage(error)}
         style={styles.notice}

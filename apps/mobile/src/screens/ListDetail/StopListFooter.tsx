@@ -1,5 +1,4 @@
 import { faBookmark } from '@fortawesome/free-solid-svg-icons/faBookmark';
-import { faCloud } from '@fortawesome/free-solid-svg-icons/faCloud';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { THUMBNAIL_SIZE } from '../../components/lists/PlaceThumbnail';
+import { NO_CONNECTION_ICON } from '../../components/noConnectionIcon';
 import { Skeleton } from '../../components/Skeleton';
 import type { Trip } from '../../domain/trip';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -44,7 +44,7 @@ export function StopListFooter({ trip }: { trip: Trip }): ReactElement {
   if (catalogue.status === 'failed') {
     return (
       <EmptyState
-        icon={faCloud}
+        icon={NO_CONNECTION_ICON}
         title={t('detail.placesFailed')}
         message={getErrorMessage(catalogue.syncError)}
         style={styles.message}

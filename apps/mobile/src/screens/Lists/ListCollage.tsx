@@ -1,11 +1,13 @@
-import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
+import { faBookmark } from '@fortawesome/free-regular-svg-icons/faBookmark';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Place } from '../../api/types';
-import { createThemedStyles } from '../../theme';
+import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { PlacePhoto } from '../../components/PlacePhoto';
+import { createThemedStyles, spacing } from '../../theme';
 
 const TILE_GAP = 2;
 
@@ -17,13 +19,17 @@ interface ListCollageProps {
 
 /** The photos of the first three places: one large, and two stacked beside it. */
 export function ListCollage({ places, style }: ListCollageProps): ReactElement {
+  const { t } = useTranslation('lists');
   const styles = useStyles();
   const [mainPlace, ...sidePlaces] = places.slice(0, 3);
 
   if (!mainPlace) {
     return (
       <View style={[styles.empty, style]}>
-        <Icon icon={faRoute} size={32} color="primary" />
+        <Icon icon={faBookmark} size={26} color="primary" />
+        <AppText variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.4}>
+          {t('detail.emptyMessage')}
+        </AppText>
       </View>
     );
   }
@@ -52,7 +58,13 @@ export function ListCollage({ places, style }: ListCollageProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  empty: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.primarySoft },
+  empty: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xxl,
+    backgroundColor: colors.primarySoft,
+  },
   collage: { flexDirection: 'row', gap: TILE_GAP },
   mainTile: { flex: 2 },
   sideColumn: { flex: 1, gap: TILE_GAP },

@@ -1,4 +1,3 @@
-import { faCloud } from '@fortawesome/free-solid-svg-icons/faCloud';
 import { faMapLocationDot } from '@fortawesome/free-solid-svg-icons/faMapLocationDot';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -9,6 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { SyncStatusBanner } from '../../components/lists/SyncNotices';
+import { NO_CONNECTION_ICON } from '../../components/noConnectionIcon';
 import { PlacePhoto } from '../../components/PlacePhoto';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useLists } from '../../hooks/useLists';
@@ -40,7 +40,7 @@ export function ListsPlaceholder({ bottomInset }: { bottomInset: number }): Reac
         </>
       ) : (
         <EmptyState
-          icon={faCloud}
+          icon={NO_CONNECTION_ICON}
           title={t('loadFailed')}
           message={getErrorMessage(syncError)}
           style={styles.content}

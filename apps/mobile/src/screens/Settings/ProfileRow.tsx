@@ -3,17 +3,17 @@ import { View } from 'react-native';
 
 import type { User } from '../../api/types';
 import { AppText } from '../../components/AppText';
+import { getInitials } from '../../components/reviews/AuthorAvatar';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
 export function ProfileRow({ user }: { user: User }): ReactElement {
   const styles = useStyles();
-  const [initial = ''] = user.displayName;
 
   return (
     <View style={styles.row}>
       <View aria-hidden style={styles.avatar}>
-        <AppText variant="title" color="onPrimary" allowFontScaling={false}>
-          {initial.toUpperCase()}
+        <AppText variant="heading" color="onPrimary" allowFontScaling={false}>
+          {getInitials(user.displayName)}
         </AppText>
       </View>
       <View style={styles.texts}>

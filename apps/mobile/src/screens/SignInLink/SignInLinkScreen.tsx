@@ -1,6 +1,5 @@
 import { faLinkSlash } from '@fortawesome/free-solid-svg-icons/faLinkSlash';
 import { faUserGroup } from '@fortawesome/free-solid-svg-icons/faUserGroup';
-import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, BackHandler, StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { MessageScreen } from '../../components/MessageScreen';
+import { NO_CONNECTION_ICON } from '../../components/noConnectionIcon';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useServices, useSession } from '../../hooks/useServices';
 import type { SignInLink } from '../../stores/linkStore';
@@ -77,7 +77,11 @@ function VerificationFailure({
   }
 
   return (
-    <EmptyState icon={faWifi} title={t('link.failedTitle')} message={getErrorMessage(error)}>
+    <EmptyState
+      icon={NO_CONNECTION_ICON}
+      title={t('link.failedTitle')}
+      message={getErrorMessage(error)}
+    >
       <Button label={t('common:actions.retry')} onPress={() => redeemCode(code)} />
       <Button label={t('common:actions.cancel')} variant="plain" onPress={dismissSignInLink} />
     </EmptyState>

@@ -1,10 +1,10 @@
-import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { NO_CONNECTION_ICON } from '../../components/noConnectionIcon';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { useLanguage } from '../../hooks/useFormatter';
@@ -37,7 +37,7 @@ export function WebPageScreen({ route }: WebPageScreenProps): ReactElement {
       <ScreenHeader title={status === 'loaded' ? undefined : title} />
       {isUnavailable ? (
         <EmptyState
-          icon={faWifi}
+          icon={NO_CONNECTION_ICON}
           title={t('webPage.unavailableTitle')}
           message={t('errors.offline')}
           style={styles.fill}

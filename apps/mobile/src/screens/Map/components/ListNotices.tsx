@@ -1,4 +1,3 @@
-import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
 import { faEarthEurope } from '@fortawesome/free-solid-svg-icons/faEarthEurope';
 import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
 import type { ReactElement } from 'react';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
+import { NO_CONNECTION_ICON } from '../../../components/noConnectionIcon';
 import { useExplore, useLocation } from '../../../hooks/useExplore';
 import { useCatalogue, useIsOnline } from '../../../hooks/useServices';
 import { spacing } from '../../../theme';
@@ -66,7 +66,7 @@ function SyncNotice(): ReactElement | null {
 
   return (
     <Banner
-      icon={faCloudArrowDown}
+      icon={NO_CONNECTION_ICON}
       message={t(isOnline ? 'catalogue.outdated' : 'catalogue.offline')}
       action={
         isOnline ? { label: t('common:actions.retry'), onPress: () => void sync() } : undefined

@@ -1,5 +1,4 @@
 import { faSignsPost } from '@fortawesome/free-solid-svg-icons/faSignsPost';
-import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { NO_CONNECTION_ICON } from '../../../components/noConnectionIcon';
 import { ScrollScreen } from '../../../components/ScrollScreen';
 import { Skeleton } from '../../../components/Skeleton';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
@@ -51,7 +51,7 @@ export function MissingPlace(): ReactElement {
     <ScrollScreen>
       {syncError ? (
         <EmptyState
-          icon={faWifi}
+          icon={NO_CONNECTION_ICON}
           title={t('detail.loadFailedTitle')}
           message={getErrorMessage(syncError)}
           style={styles.notice}

@@ -1,5 +1,4 @@
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
-import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import type { Review } from '../../../api/reviews';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { NO_CONNECTION_ICON } from '../../../components/noConnectionIcon';
 import { Touchable } from '../../../components/Touchable';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useIsOnline, useSession } from '../../../hooks/useServices';
@@ -37,7 +37,7 @@ export function ReviewForm({ placeId, ownReview }: ReviewFormProps): ReactElemen
     <>
       <RatingField control={control} />
       <ReviewTextField control={control} />
-      {!isOnline && <Banner icon={faWifi} message={t('reviews.offlineReason')} />}
+      {!isOnline && <Banner icon={NO_CONNECTION_ICON} message={t('reviews.offlineReason')} />}
       {isOnline && requestError !== null && (
         <Banner icon={faCircleExclamation} tone="error" message={getErrorMessage(requestError)} />
       )}

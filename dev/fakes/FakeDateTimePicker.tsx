@@ -88,7 +88,7 @@ function Calendar(picker: DateTimePickerProps): ReactElement {
             key={isoDate}
             picker={picker}
             text={String(index + 1)}
-            label={isoDate}
+            label={formatDate(month.add(index, 'day'), { day: 'numeric', month: 'long' })}
             columnCount={7}
             isSelected={isoDate === day.isoDate}
             onPress={() => picker.onChange(fromStockholmTime(isoDate, clockTime))}

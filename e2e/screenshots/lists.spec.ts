@@ -107,11 +107,22 @@ test('save to list', async ({ page }) => {
   await captureScreenshots(page, 'save-to-new-list');
 });
 
+test('list detail: route', async ({ page }) => {
+  const placeIds = [
+    'pataholm',
+    'borgholms-slottsruin',
+    'vickleby',
+    'gettlinge-gravfalt',
+    'lange-jan',
+  ];
+  await launchWithLists(page, [{ ...OLAND_TRIP, placeIds }]);
+  await openList(page, OLAND_TRIP.name);
+  await captureScreenshots(page, 'list-detail');
+});
+
 test('list detail: planning', async ({ page }) => {
   await launchWithLists(page);
   await openList(page, OLAND_TRIP.name);
-  await captureScreenshots(page, 'list-detail');
-
   await page.getByTestId('stop').nth(1).click();
   await captureScreenshots(page, 'list-detail-stop');
   await pressButton(page, 'Close');

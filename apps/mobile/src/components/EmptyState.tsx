@@ -9,7 +9,7 @@ interface EmptyStateProps {
   icon: IconDefinition;
   title: string;
   message?: string;
-  /** The buttons that say what to do next. */
+  /** The buttons that say what to do next, in the small size. */
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
@@ -53,5 +53,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.primarySoft,
   },
-  actions: { gap: spacing.sm, marginTop: spacing.md },
+  actions: { minWidth: 160, gap: spacing.sm, marginTop: spacing.md },
 }));

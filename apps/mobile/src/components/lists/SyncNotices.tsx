@@ -10,6 +10,7 @@ import { useLists } from '../../hooks/useLists';
 import { useIsOnline } from '../../hooks/useServices';
 import { usePlaceName } from '../../hooks/useTrip';
 import { Banner } from '../Banner';
+import { NO_CONNECTION_ICON } from '../noConnectionIcon';
 
 interface SyncStatusBannerProps {
   /** Also reports a missing connection while no change is waiting. */
@@ -34,7 +35,7 @@ export function SyncStatusBanner({
 
   if (!isOnline) {
     const message = count > 0 ? t('sync.offlinePending', { count }) : t('sync.offline');
-    return <Banner icon={faCloudArrowUp} message={message} style={style} />;
+    return <Banner icon={NO_CONNECTION_ICON} message={message} style={style} />;
   }
 
   return (

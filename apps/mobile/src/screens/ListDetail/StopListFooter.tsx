@@ -51,7 +51,6 @@ export function StopListFooter({ trip }: { trip: Trip }): ReactElement {
       >
         <Button
           size="small"
-          variant="secondary"
           label={t('common:actions.retry')}
           onPress={() => void catalogue.sync()}
         />

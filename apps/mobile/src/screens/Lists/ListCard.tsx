@@ -57,6 +57,18 @@ export const ListCard = memo(function ListCard({ list, onPress }: ListCardProps)
               </AppText>
             </View>
           </Touchable>
+          {list.items.length === 0 && (
+            <View pointerEvents="none" style={styles.hint}>
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                isCentered
+                maxFontSizeMultiplier={1.3}
+              >
+                {t('detail.emptyMessage')}
+              </AppText>
+            </View>
+          )}
           <View pointerEvents="box-none" style={styles.menuColumn}>
             <IconButton
               icon={faEllipsis}
@@ -110,6 +122,12 @@ const useStyles = createThemedStyles((colors) => ({
     paddingRight: MIN_TOUCH_SIZE + spacing.sm,
   },
   skeletonTexts: { gap: spacing.md },
+  hint: {
+    position: 'absolute',
+    top: COLLAGE_HEIGHT / 2 + spacing.sm,
+    left: spacing.lg,
+    right: spacing.lg,
+  },
   menuColumn: {
     position: 'absolute',
     top: COLLAGE_HEIGHT,

@@ -1,10 +1,8 @@
 import { faBookmark } from '@fortawesome/free-regular-svg-icons/faBookmark';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Place } from '../../api/types';
-import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { PlacePhoto } from '../../components/PlacePhoto';
 import { createThemedStyles, spacing } from '../../theme';
@@ -19,7 +17,6 @@ interface ListCollageProps {
 
 /** The photos of the first three places: one large, and two stacked beside it. */
 export function ListCollage({ places, style }: ListCollageProps): ReactElement {
-  const { t } = useTranslation('lists');
   const styles = useStyles();
   const [mainPlace, ...sidePlaces] = places.slice(0, 3);
 
@@ -27,9 +24,6 @@ export function ListCollage({ places, style }: ListCollageProps): ReactElement {
     return (
       <View style={[styles.empty, style]}>
         <Icon icon={faBookmark} size={26} color="primary" />
-        <AppText variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.4}>
-          {t('detail.emptyMessage')}
-        </AppText>
       </View>
     );
   }
@@ -61,8 +55,7 @@ const useStyles = createThemedStyles((colors) => ({
   empty: {
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.xxl,
+    paddingBottom: spacing.xxl,
     backgroundColor: colors.primarySoft,
   },
   collage: { flexDirection: 'row', gap: TILE_GAP },

@@ -47,7 +47,6 @@ export function ListsPlaceholder({ bottomInset }: { bottomInset: number }): Reac
         >
           <Button
             size="small"
-            variant="secondary"
             label={t('common:actions.retry')}
             isLoading={isSyncing}
             onPress={() => void sync()}

@@ -18,7 +18,7 @@ export function RecoveryScreen({ resetErrorBoundary }: FallbackProps): ReactElem
   return (
     <MessageScreen>
       <EmptyState icon={faSignsPost} title={t('recovery.title')} message={t('recovery.message')}>
-        <Button label={t('recovery.restart')} onPress={() => resetErrorBoundary()} />
+        <Button size="small" label={t('recovery.restart')} onPress={() => resetErrorBoundary()} />
       </EmptyState>
     </MessageScreen>
   );

@@ -69,6 +69,7 @@ function VerificationFailure({
         message={t('link.invalidMessage')}
       >
         <Button
+          size="small"
           label={isSignedIn ? t('common:actions.close') : t('link.backToSignIn')}
           onPress={dismissSignInLink}
         />
@@ -82,8 +83,13 @@ function VerificationFailure({
       title={t('link.failedTitle')}
       message={getErrorMessage(error)}
     >
-      <Button label={t('common:actions.retry')} onPress={() => redeemCode(code)} />
-      <Button label={t('common:actions.cancel')} variant="plain" onPress={dismissSignInLink} />
+      <Button size="small" label={t('common:actions.retry')} onPress={() => redeemCode(code)} />
+      <Button
+        size="small"
+        label={t('common:actions.cancel')}
+        variant="plain"
+        onPress={dismissSignInLink}
+      />
     </EmptyState>
   );
 }
@@ -101,8 +107,8 @@ function AccountSwitchQuestion({
       title={t('link.switchTitle')}
       message={t('link.switchMessage', { currentEmail, linkEmail: session.user.email })}
     >
-      <Button label={t('link.switch')} onPress={() => switchAccount(session)} />
-      <Button label={t('link.stay')} variant="secondary" onPress={dismissSignInLink} />
+      <Button size="small" label={t('link.switch')} onPress={() => switchAccount(session)} />
+      <Button size="small" label={t('link.stay')} variant="secondary" onPress={dismissSignInLink} />
     </EmptyState>
   );
 }

@@ -42,7 +42,7 @@ export function WebPageScreen({ route }: WebPageScreenProps): ReactElement {
           message={t('errors.offline')}
           style={styles.fill}
         >
-          <Button label={t('actions.retry')} onPress={() => setStatus('loading')} />
+          <Button size="small" label={t('actions.retry')} onPress={() => setStatus('loading')} />
         </EmptyState>
       ) : (
         <View style={styles.fill}>

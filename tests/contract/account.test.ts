@@ -39,6 +39,17 @@ describe.each(CONTRACT_TARGETS)('the account on the $name', (target) => {
     expect(response.status).toBe(204);
   });
 
+  it('tells another device that the account is deleted', async () => {
+    const { api, session } = await signUp(target);
+    const body = { refreshToken: session.refreshToken, userId: session.user.id };
+    await readResponse(api.DELETE('/account'));
+
+    await expect(readResponse(api.POST('/auth/refresh', { body }))).rejects.toMatchObject({
+      status: 401,
+      code: 'account_deleted',
+    });
+  });
+
   it('refuses the session token after deletion', async () => {
     const { api } = await signUp(target);
     await readResponse(api.DELETE('/account'));

@@ -84,15 +84,18 @@ export function registerAuthRoutes(app: FakeApp, state: FakeState): void {
   });
 
   app.post('/auth/refresh', async (context) => {
-    const { refreshToken } = await context.req.json<Schemas['RefreshRequest']>();
+    const { refreshToken, userId } = await context.req.json<Schemas['RefreshRequest']>();
     const session = [...state.sessions].find(({ refreshTokens }) =>
       refreshTokens.has(refreshToken),
     );
     const account = session && state.accounts.get(session.userId);
 
-    return account
-      ? context.json(issueTokens(session, account))
-      : buildErrorResponse(401, 'invalid_refresh_token');
+    if (account) {
+      return context.json(issueTokens(session, account));
+    }
+
+    const isDeleted = userId && !state.accounts.has(userId);
+    return buildErrorResponse(401, isDeleted ? 'account_deleted' : 'invalid_refresh_token');
   });
 
   app.use(async (context, next) => {

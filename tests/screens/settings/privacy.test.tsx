@@ -96,6 +96,16 @@ describe('Delete account', () => {
     expect(await platform.keychain.readSecret()).toBeNull();
   });
 
+  it('clears local storage when another device has deleted the account', async () => {
+    const { server, storage } = await openPrivacy();
+
+    server.state.accounts.clear();
+    server.state.revokeSessions();
+
+    expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
+    expect([...storage.values.keys()]).toEqual([]);
+  });
+
   it('keeps the user signed in when the request fails', async () => {
     const { server, platform } = await openPrivacy();
     server.switches.errorStatus = 503;

@@ -37,7 +37,7 @@ export interface TokenManager {
 interface TokenManagerDependencies {
   keychain: Keychain;
   publicApi: ApiClient;
-  onSessionRejected: () => void;
+  onSessionRejected: (error: unknown) => void;
 }
 
 function isUnauthorized(error: unknown): boolean {
@@ -54,8 +54,8 @@ export function createTokenManager({
   // A keychain write takes time, and a refresh must not overwrite a sign-in or undo a sign-out.
   const enqueueTokenChange = createTaskQueue();
 
-  function requestRefresh(refreshToken: string): Promise<Session> {
-    return readResponse(publicApi.POST('/auth/refresh', { body: { refreshToken } }));
+  function requestRefresh(refreshToken: string, userId?: string): Promise<Session> {
+    return readResponse(publicApi.POST('/auth/refresh', { body: { refreshToken, userId } }));
   }
 
   async function requestLogout({ sessionToken }: TokenPair): Promise<void> {
@@ -81,17 +81,17 @@ export function createTokenManager({
     tokens = newTokens;
   }
 
-  async function discardRejectedTokens(rejectedTokens: Tokens): Promise<void> {
+  async function discardRejectedTokens(rejectedTokens: Tokens, error: unknown): Promise<void> {
     if (tokens === rejectedTokens) {
       tokens = null;
-      onSessionRejected();
+      onSessionRejected(error);
       await keychain.deleteSecret();
     }
   }
 
   async function rotateTokens(oldTokens: Tokens): Promise<void> {
     try {
-      const session = await requestRefresh(oldTokens.refreshToken);
+      const session = await requestRefresh(oldTokens.refreshToken, oldTokens.userId);
       await enqueueTokenChange(async () => {
         if (tokens === oldTokens) {
           await saveTokens(session);
@@ -99,7 +99,7 @@ export function createTokenManager({
       });
     } catch (error) {
       if (isUnauthorized(error)) {
-        await enqueueTokenChange(() => discardRejectedTokens(oldTokens));
+        await enqueueTokenChange(() => discardRejectedTokens(oldTokens, error));
       }
       throw error;
     }

@@ -16,10 +16,12 @@ export interface AccountActions {
   exportData(): Promise<void>;
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
+  /** Removes from the phone an account that the server no longer has. */
+  eraseDeletedAccount(): Promise<void>;
 }
 
 export function createAccountActions(
-  { platform, sessionStore, settingsStore }: Services,
+  { platform, i18n, feedbackStore, sessionStore, settingsStore }: Services,
   api: ApiClient,
   userStorage: UserStorage,
 ): AccountActions {
@@ -63,11 +65,22 @@ export function createAccountActions(
     ]);
   }
 
+  async function eraseDeletedAccount(): Promise<void> {
+    await Promise.allSettled([signOut(), platform.imageCache.clear()]);
+    feedbackStore.getState().showToast({ message: i18n.t('settings:deleteAccount.deleted') });
+    settingsStore.getState().reset();
+
+    // Another user's unsynced edits on this phone are not this user's to delete.
+    const keys = await platform.storage.getAllKeys();
+    await platform.storage.removeMany(keys.filter((key) => !key.startsWith(USER_KEY_PREFIX)));
+  }
+
   return {
     sync,
     changeDisplayName,
     changePassword,
     signOut,
+    eraseDeletedAccount,
 
     async completeProfile({ displayName, newPassword }) {
       // The name goes first because it can be sent again; a second password needs the current one.
@@ -91,13 +104,7 @@ export function createAccountActions(
 
     async deleteAccount() {
       await readResponse(api.DELETE('/account'));
-
-      await Promise.allSettled([signOut(), platform.imageCache.clear()]);
-      settingsStore.getState().reset();
-
-      // Another user's unsynced edits on this phone are not this user's to delete.
-      const keys = await platform.storage.getAllKeys();
-      await platform.storage.removeMany(keys.filter((key) => !key.startsWith(USER_KEY_PREFIX)));
+      await eraseDeletedAccount();
     },
   };
 }

@@ -94,6 +94,11 @@ export function startBackgroundSync(services: Services, userServices: UserServic
     userServices.savedPlacesStore.getState().startListening(),
     deviceStore.subscribe(updateConnection),
     sessionStore.subscribe(updateConnection),
+    sessionStore.subscribe(({ status }) => {
+      if (status === 'deleted') {
+        account.eraseDeletedAccount().catch(platform.crashReporter.reportError);
+      }
+    }),
     settingsStore.subscribe(({ pendingChanges }, previousState) => {
       const hasChanges = Object.keys(pendingChanges).length > 0;
       if (hasChanges && pendingChanges !== previousState.pendingChanges) {

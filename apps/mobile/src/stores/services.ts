@@ -1,6 +1,7 @@
 import type { i18n as I18n } from 'i18next';
 
 import { createApiClient, type ApiClient } from '../api/client';
+import { hasErrorCode } from '../api/errors';
 import { createTokenManager, type TokenManager } from '../api/tokenManager';
 import { createTransport, type Transport } from '../api/transport';
 import { resolveLanguage } from '../domain/languages';
@@ -50,7 +51,10 @@ export function createServices(platform: PlatformAdapters): Services {
   const tokenManager = createTokenManager({
     keychain,
     publicApi,
-    onSessionRejected: () => sessionStore.getState().expireSession(),
+    onSessionRejected: (error) =>
+      hasErrorCode(error, 'account_deleted')
+        ? sessionStore.getState().markAccountDeleted()
+        : sessionStore.getState().expireSession(),
   });
   const sessionStore = createSessionStore({ storage, tokenManager, onStorageError });
 

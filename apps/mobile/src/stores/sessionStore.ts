@@ -22,8 +22,11 @@ const storedSessionSchema = v.object({
 });
 
 export interface SessionState {
-  /** `expired` keeps `user` and their local data until someone signs in. */
-  status: 'restoring' | 'signedOut' | 'expired' | 'signedIn';
+  /**
+   * `expired` keeps `user` and their local data until someone signs in. `deleted` lasts until
+   * startBackgroundSync has begun to erase that data.
+   */
+  status: 'restoring' | 'signedOut' | 'expired' | 'deleted' | 'signedIn';
   user: User | null;
   /** True after a password reset link, until the password is changed or the step is skipped. */
   canResetPassword: boolean;
@@ -33,6 +36,7 @@ export interface SessionState {
   updateUser(user: User): void;
   finishPasswordReset(): void;
   expireSession(): void;
+  markAccountDeleted(): void;
   endSession(): Promise<void>;
 }
 
@@ -59,6 +63,7 @@ export function createSessionStore({
     canResetPassword: false,
     finishPasswordReset: () => set({ canResetPassword: false }),
     expireSession: () => set({ status: 'expired', canResetPassword: false }),
+    markAccountDeleted: () => set({ status: 'deleted' }),
 
     async restore() {
       let user: User | null = null;

@@ -123,3 +123,20 @@ async def test_logout_spares_other_devices(tokens, create_client, client):
     await create_client(tokens.session_token).post("/auth/logout")
 
     assert (await client.get("/account")).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "expected_code"),
+    [("DELETE", "/account", "account_deleted"), ("POST", "/auth/logout", "invalid_refresh_token")],
+)
+async def test_a_refusal_says_whether_the_named_account_is_deleted(
+    anonymous_client, tokens, user, method, path, expected_code
+):
+    headers = {"Authorization": f"Bearer {tokens.session_token}"}
+    await anonymous_client.request(method, path, headers=headers)
+
+    response = await anonymous_client.post(
+        "/auth/refresh", json={"refreshToken": tokens.refresh_token, "userId": str(user.id)}
+    )
+
+    assert get_error(response) == (401, expected_code)

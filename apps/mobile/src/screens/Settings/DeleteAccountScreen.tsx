@@ -12,7 +12,7 @@ import { FormError } from '../../components/FormError';
 import { FormTextField } from '../../components/FormTextField';
 import { Icon } from '../../components/Icon';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { useFeedback, useSession, useUserServices } from '../../hooks/useServices';
+import { useSession, useUserServices } from '../../hooks/useServices';
 import { useSubmitError } from '../../hooks/useSubmitError';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
@@ -26,7 +26,6 @@ export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const styles = useStyles();
   const { account } = useUserServices();
-  const { showToast } = useFeedback();
   const email = useSession((state) => state.user?.email);
 
   const form = useForm({ defaultValues: { confirmation: '' } });
@@ -35,14 +34,7 @@ export function DeleteAccountScreen(): ReactElement {
   const confirmation = useWatch({ control: form.control, name: 'confirmation' });
   const word = t('deleteAccount.confirmationWord');
 
-  const submit = form.handleSubmit(async () => {
-    try {
-      await account.deleteAccount();
-      showToast({ message: t('deleteAccount.deleted') });
-    } catch (error) {
-      showSubmitError(error);
-    }
-  });
+  const submit = form.handleSubmit(() => account.deleteAccount().catch(showSubmitError));
 
   return (
     <ScrollScreen title={t('deleteAccount.title')}>

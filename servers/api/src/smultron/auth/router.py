@@ -68,7 +68,8 @@ async def verify_link(
 @router.post("/refresh")
 async def refresh_session(body: RefreshRequest, db_session: DatabaseSession) -> Session:
     """Trade a refresh token for new tokens. A request whose response was lost can be repeated."""
-    return Session.model_validate(await sessions.refresh_session(db_session, body.refresh_token))
+    tokens = await sessions.refresh_session(db_session, body.refresh_token, body.user_id)
+    return Session.model_validate(tokens)
 
 
 @router.post("/logout", status_code=204)

@@ -1,3 +1,4 @@
+import uuid
 from typing import Annotated, Literal
 
 from email_validator import validate_email
@@ -52,6 +53,10 @@ class LinkVerificationRequest(ApiModel):
 
 class RefreshRequest(ApiModel):
     refresh_token: Token
+    user_id: uuid.UUID | None = Field(
+        default=None,
+        description="If this account no longer exists, a refusal has the code account_deleted.",
+    )
 
 
 class Session(ApiModel):

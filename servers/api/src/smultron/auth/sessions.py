@@ -70,11 +70,16 @@ async def find_authentication(
     return Authentication(*row) if row else None
 
 
-async def refresh_session(db_session: AsyncSession, refresh_token: str) -> IssuedTokens:
+async def refresh_session(
+    db_session: AsyncSession, refresh_token: str, user_id: uuid.UUID | None = None
+) -> IssuedTokens:
     """Trade a refresh token for a new token pair.
 
     The token presented last can be presented again, because its response may have been lost, and
     so can each of its successors. Any other token of the session was copied: the session ends.
+
+    A deleted account leaves no row to find by token, so the client names its `user_id` to learn
+    that it must erase its local data.
     """
     result = await db_session.execute(
         select(TokenPair, UserSession, User)
@@ -88,6 +93,10 @@ async def refresh_session(db_session: AsyncSession, refresh_token: str) -> Issue
     )
     row = result.one_or_none()
     if row is None:
+        if user_id is not None and await db_session.get(User, user_id) is None:
+            raise ApiError(
+                401, "account_deleted", "This account has been deleted.", "userId is unknown."
+            )
         raise _build_refresh_error("refreshToken is unknown or expired.")
 
     pair, session, user = row

@@ -43,12 +43,7 @@ export function BestOrderPreview({ list, places, onDone }: BestOrderPreviewProps
           message={t('bestOrder.optimalMessage', { place: places[0]?.name })}
           style={styles.optimalMessage}
         />
-        <Button
-          size="small"
-          variant="secondary"
-          label={t('common:actions.done')}
-          onPress={onDone}
-        />
+        <Button variant="secondary" label={t('common:actions.done')} onPress={onDone} />
       </>
     );
   }

@@ -38,7 +38,6 @@ export function useMapSources(
   fonts: FontStack | null,
 ): MapSource[] {
   const colors = MAP_COLORS[colorScheme];
-  const hasStops = stops !== undefined;
 
   const placeSources = useMemo((): MapSource[] => {
     const shape = places ? buildPlaceShape(places) : NO_FEATURES;
@@ -51,17 +50,13 @@ export function useMapSources(
 
     // Names have their own source, so a glyph range missing from the offline cache hides no pin.
     const nameLayers = [buildPlaceNameLayer(colors, fonts)];
-    // In the accent color, a cluster's count would read as the number of a stop.
-    const clusterColors = hasStops
-      ? { ...colors, accent: colors.labelHalo, onAccent: colors.label }
-      : colors;
-    const markerLayers = [buildPinLayer(), ...buildClusterLayers(clusterColors, fonts)];
+    const markerLayers = [buildPinLayer(), ...buildClusterLayers(colors, fonts)];
 
     return [
       { id: 'place-names', shape, isClustered: true, isPressable: false, layers: nameLayers },
       { id: 'places', shape, isClustered: true, isPressable: true, layers: markerLayers },
     ];
-  }, [places, hasStops, colors, fonts]);
+  }, [places, colors, fonts]);
 
   const routeSource = useMemo(
     (): MapSource => ({

@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { TEST_STACK } from '../../dev/stack/addresses';
 import { createTestAccount, createTestEmail, waitForLinkCode } from '../../dev/stack/testAccounts';
 import { launchApp, launchSignedIn, openLink, setAirplaneMode, submitSignIn } from '../support/app';
+import { changeCatalogue } from '../support/map';
 import { captureScreenshots } from '../support/screenshots';
 
 test('sign-in', async ({ page }) => {
@@ -64,4 +65,37 @@ test('a link for another account', async ({ page, request }) => {
   await openLink(page, `smultron://auth?code=${await waitForLinkCode(otherAccount.email)}`);
   await expect(page.getByRole('heading', { name: 'Switch account?' })).toBeVisible();
   await captureScreenshots(page, 'link-other-account');
+});
+
+test('password reset', async ({ page }) => {
+  const { email } = await createTestAccount();
+  await launchApp(page);
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('button', { name: 'Forgot password?' }).click();
+  await page.getByRole('button', { name: 'Send link' }).click();
+
+  await openLink(page, `smultron://auth?code=${await waitForLinkCode(email)}`);
+  await expect(page.getByRole('heading', { name: 'Choose a new password' })).toBeVisible();
+  await captureScreenshots(page, 'reset-password');
+});
+
+test('expired session', async ({ page, request }) => {
+  const account = await createTestAccount();
+  await launchSignedIn(page, account);
+
+  await request.delete(`${TEST_STACK.apiUrl}/account`, {
+    headers: { Authorization: `Bearer ${account.session.sessionToken}` },
+  });
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  await captureScreenshots(page, 'session-expired');
+});
+
+test('recovery', async ({ page }) => {
+  // A row throws while it renders a place without a `photos` array.
+  await changeCatalogue(page, (places) => places.map((place) => ({ ...place, photos: null })));
+  await launchApp(page);
+  await submitSignIn(page, await createTestAccount());
+
+  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  await captureScreenshots(page, 'recovery');
 });

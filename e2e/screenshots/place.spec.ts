@@ -108,6 +108,13 @@ test('missing place', async ({ page }) => {
   await captureScreenshots(page, 'place-unavailable');
 });
 
+test('place that has not loaded', async ({ page }) => {
+  await page.route(/\/places(\?|$)/, () => undefined);
+  await launchSignedIn(page, account);
+  await openLink(page, 'smultron://places/smogen');
+  await captureScreenshots(page, 'place-loading');
+});
+
 test('review form', async ({ page }) => {
   await launchPlace(page, isPopular);
   await pressButton(page, 'Write review');
@@ -171,4 +178,18 @@ test('blocked authors', async ({ page }) => {
   await expect(page.getByText('Nobody is blocked')).toBeVisible();
   await expect(page.getByText('is no longer blocked')).toBeHidden();
   await captureScreenshots(page, 'blocked-authors-empty');
+});
+
+test('blocked authors that have not loaded', async ({ page }) => {
+  let releaseRequest = () => {};
+  const released = new Promise<void>((resolve) => (releaseRequest = resolve));
+  await page.route('**/blocked-authors', (route) => released.then(() => route.abort()));
+  await launchSignedIn(page, account);
+  await openTab(page, 'Settings');
+  await pressButton(page, /Blocked authors/);
+  await captureScreenshots(page, 'blocked-authors-loading');
+
+  releaseRequest();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreenshots(page, 'blocked-authors-error');
 });

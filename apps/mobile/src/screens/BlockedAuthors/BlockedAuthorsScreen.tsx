@@ -7,12 +7,15 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { NO_CONNECTION_ICON } from '../../components/noConnectionIcon';
+import { AVATAR_SIZE } from '../../components/reviews/AuthorAvatar';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Skeleton } from '../../components/Skeleton';
 import { useBlockedAuthors } from '../../hooks/useBlockedAuthors';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { radii } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { BlockedAuthorRow } from './BlockedAuthorRow';
+
+const SKELETON_NAME_WIDTHS = ['45%', '32%'] as const;
 
 export function BlockedAuthorsScreen(): ReactElement {
   const { t } = useTranslation('place');
@@ -45,7 +48,14 @@ function BlockedAuthorsContent(): ReactElement {
   if (!authors) {
     return (
       <View accessible role="progressbar" aria-label={t('common:loading')}>
-        <Skeleton height={136} borderRadius={radii.lg} />
+        <ListGroup>
+          {SKELETON_NAME_WIDTHS.map((width) => (
+            <View key={width} style={styles.skeletonRow}>
+              <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={radii.pill} />
+              <Skeleton width={width} height={16} />
+            </View>
+          ))}
+        </ListGroup>
       </View>
     );
   }
@@ -72,4 +82,11 @@ function BlockedAuthorsContent(): ReactElement {
 
 const styles = StyleSheet.create({
   notice: { flexGrow: 0.8 },
+  skeletonRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 14,
+  },
 });

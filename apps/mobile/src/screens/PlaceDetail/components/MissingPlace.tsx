@@ -41,7 +41,9 @@ export function MissingPlace(): ReactElement {
           <Skeleton width="45%" height={14} />
           <Skeleton width="70%" height={30} />
           <Skeleton height={16} />
-          <Skeleton width="85%" height={16} />
+          <Skeleton width="94%" height={16} />
+          <Skeleton width="60%" height={16} />
+          <Skeleton height={88} borderRadius={radii.lg} />
         </View>
       </ScrollScreen>
     );

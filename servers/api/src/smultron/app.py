@@ -34,16 +34,17 @@ from smultron.usage.router import router as usage_router
 
 GZIP_LEVEL = 5
 
+# A request is matched against each route in turn, so the busiest reads come first.
 ROUTERS = [
-    health_router,
     places_router,
-    photos_router,
     towns_router,
-    auth_router,
-    accounts_router,
     reviews_router,
+    photos_router,
     lists_router,
+    accounts_router,
+    auth_router,
     usage_router,
+    health_router,
     realtime_router,
     pages_router,
 ]

@@ -17,7 +17,7 @@ import {
   createAccountClient,
   findPlace,
   openPlace,
-  pressButton,
+  pressExactButton,
   waitForCatalogueCache,
 } from './support/place';
 
@@ -66,8 +66,8 @@ test('acceptance check 9: Waze opens by its web link, which needs no installed a
   await launchSignedIn(page, account);
   await openPlace(page, place);
 
-  await pressButton(page, 'Navigate with…');
-  await pressButton(page, 'Waze');
+  await pressExactButton(page, 'Navigate with…');
+  await pressExactButton(page, 'Waze');
 
   expect((await readDeviceLog(page)).openedUrls).toEqual([
     `https://waze.com/ul?ll=${place.lat}%2C${place.lon}&navigate=yes`,
@@ -87,7 +87,7 @@ test('acceptance check 10: the form opens in edit mode with the existing review'
   await launchSignedIn(page, account);
   await openPlace(page, place);
 
-  await pressButton(page, 'Edit your review');
+  await pressExactButton(page, 'Edit your review');
 
   await expect(page.getByRole('radio', { name: '4 stars' })).toBeChecked();
   await expect(page.getByRole('textbox', { name: 'Your review' })).toHaveValue('Worth the drive');
@@ -116,10 +116,10 @@ test('a posted review appears first and counts towards the rating', async ({ pag
   await launchSignedIn(page, account);
   await openPlace(page, place);
 
-  await pressButton(page, 'Write review');
+  await pressExactButton(page, 'Write review');
   await page.getByRole('radio', { name: '5 stars' }).click();
   await page.getByRole('textbox', { name: 'Your review' }).fill('Smultron 🍓');
-  await pressButton(page, 'Post review');
+  await pressExactButton(page, 'Post review');
 
   await expect(page.getByRole('button', { name: /out of 5 stars 3 reviews/ })).toBeVisible();
   await expect(page.getByText('Smultron 🍓')).toBeVisible();
@@ -129,7 +129,7 @@ test('scrolling the list of all reviews loads the next page', async ({ page }) =
   const place = await findPlace(account, ({ reviewCount }) => reviewCount > 20);
   await launchSignedIn(page, account);
   await openPlace(page, place);
-  await pressButton(page, 'Show all reviews');
+  await pressExactButton(page, 'Show all reviews');
   let hasNextPageLoaded = false;
   page.on('response', (response) => {
     hasNextPageLoaded ||= response.url().includes('cursor=') && response.ok();

@@ -4,7 +4,7 @@ import { saveReview } from '../../apps/mobile/src/api/reviews';
 import type { Place } from '../../apps/mobile/src/api/types';
 import { createTestAccount, type TestAccount } from '../../dev/stack/testAccounts';
 import { launchSignedIn, openLink, openTab, setAirplaneMode } from '../support/app';
-import { createAccountClient, findPlace, openPlace, pressButton } from '../support/place';
+import { createAccountClient, findPlace, openPlace, pressExactButton } from '../support/place';
 import { captureScreenshots } from '../support/screenshots';
 
 const REVIEWS_URL = /\/reviews(\?|$)/;
@@ -43,13 +43,13 @@ test('place detail', async ({ page }) => {
   await launchPlace(page, isPopular);
   await captureScreenshots(page, 'place-detail');
 
-  await pressButton(page, 'Navigate with…');
+  await pressExactButton(page, 'Navigate with…');
   await captureScreenshots(page, 'place-navigation-apps');
-  await pressButton(page, 'Close');
+  await pressExactButton(page, 'Close');
 
   await page.getByRole('button', { name: 'Enlarge picture 1' }).click();
   await captureScreenshots(page, 'place-photo-viewer');
-  await pressButton(page, 'Close');
+  await pressExactButton(page, 'Close');
 
   await scrollToSection(page, 'Reviews');
   await captureScreenshots(page, 'place-reviews');
@@ -117,7 +117,7 @@ test('place that has not loaded', async ({ page }) => {
 
 test('review form', async ({ page }) => {
   await launchPlace(page, isPopular);
-  await pressButton(page, 'Write review');
+  await pressExactButton(page, 'Write review');
   await captureScreenshots(page, 'review-form');
 
   await page.getByRole('radio', { name: '4 stars' }).click();
@@ -125,15 +125,15 @@ test('review form', async ({ page }) => {
     .getByRole('textbox', { name: 'Your review' })
     .fill('We came for an hour and stayed all afternoon.');
   await page.route(REVIEWS_URL, (route) => route.abort(), { times: 1 });
-  await pressButton(page, 'Post review');
+  await pressExactButton(page, 'Post review');
   await captureScreenshots(page, 'review-form-error');
 
-  await pressButton(page, 'Post review');
-  await pressButton(page, 'Edit your review');
+  await pressExactButton(page, 'Post review');
+  await pressExactButton(page, 'Edit your review');
   await expect(page.getByText('Your review is posted')).toBeHidden();
   await captureScreenshots(page, 'review-form-edit');
 
-  await pressButton(page, 'Delete review');
+  await pressExactButton(page, 'Delete review');
   await captureScreenshots(page, 'review-form-delete');
 });
 
@@ -142,12 +142,12 @@ test('all reviews and moderation', async ({ page }) => {
   const text =
     'We came for an hour and stayed all afternoon, and then came back the next morning. '.repeat(6);
   await saveReview(createAccountClient(account), place.id, { rating: 5, text }, false);
-  await pressButton(page, 'Show all reviews');
+  await pressExactButton(page, 'Show all reviews');
   await captureScreenshots(page, 'reviews-all');
 
   await page.getByRole('button', { name: 'Options for the review' }).first().click();
   await captureScreenshots(page, 'review-options');
-  await pressButton(page, /Report review/);
+  await pressExactButton(page, /Report review/);
   await expect(page.getByRole('button', { name: 'Shares personal details' })).toBeInViewport();
   await captureScreenshots(page, 'review-report');
 });
@@ -160,21 +160,21 @@ test('hidden own review', async ({ page }) => {
     await route.fulfill({ response, json: { ...reviewPage, ownReview } });
   });
   await launchPlace(page, isPopular);
-  await pressButton(page, 'Show all reviews');
+  await pressExactButton(page, 'Show all reviews');
   await captureScreenshots(page, 'review-hidden');
 });
 
 test('blocked authors', async ({ page }) => {
   await launchPlace(page, isPopular);
-  await pressButton(page, /Options for the review/);
-  await pressButton(page, /Block author/);
-  await pressButton(page, 'Back');
+  await pressExactButton(page, /Options for the review/);
+  await pressExactButton(page, /Block author/);
+  await pressExactButton(page, 'Back');
   await expect(page.getByText('is blocked')).toBeHidden();
   await openTab(page, 'Settings');
-  await pressButton(page, /Blocked authors/);
+  await pressExactButton(page, /Blocked authors/);
   await captureScreenshots(page, 'blocked-authors');
 
-  await pressButton(page, /Unblock/);
+  await pressExactButton(page, /Unblock/);
   await expect(page.getByText('Nobody is blocked')).toBeVisible();
   await expect(page.getByText('is no longer blocked')).toBeHidden();
   await captureScreenshots(page, 'blocked-authors-empty');
@@ -186,7 +186,7 @@ test('blocked authors that have not loaded', async ({ page }) => {
   await page.route('**/blocked-authors', (route) => released.then(() => route.abort()));
   await launchSignedIn(page, account);
   await openTab(page, 'Settings');
-  await pressButton(page, /Blocked authors/);
+  await pressExactButton(page, /Blocked authors/);
   await captureScreenshots(page, 'blocked-authors-loading');
 
   releaseRequest();

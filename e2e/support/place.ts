@@ -28,7 +28,7 @@ export async function openPlace(page: Page, place: Place) {
   await expect(page.getByRole('heading', { name: place.name, exact: true })).toBeVisible();
 }
 
-export function pressButton(page: Page, name: string | RegExp) {
+export function pressExactButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 

@@ -83,8 +83,10 @@ test('expired session', async ({ page, request }) => {
   const account = await createTestAccount();
   await launchSignedIn(page, account);
 
-  await request.delete(`${TEST_STACK.apiUrl}/account`, {
+  // A password change ends the sessions of the other devices.
+  await request.put(`${TEST_STACK.apiUrl}/account/password`, {
     headers: { Authorization: `Bearer ${account.session.sessionToken}` },
+    data: { currentPassword: account.password, newPassword: 'another password' },
   });
   await expect(page.getByText('Your session has ended')).toBeVisible();
   await captureScreenshots(page, 'session-expired');

@@ -1,12 +1,22 @@
+import pytest
 from kombu import Connection, Producer, Queue
 
 from smultron.core.jobs import build_celery_config
+from tests.support.database import create_temporary_database, generate_database_url
 
 
-def test_a_producer_publishes_after_a_failed_reconnection(migrated_database, override_settings):
-    override_settings(broker_url=None)
+@pytest.fixture
+def broker_url(override_settings):
+    """kombu creates its own tables, so it gets its own database."""
+    database_url = generate_database_url()
+    with create_temporary_database(database_url):
+        override_settings(broker_url=None, database_url=database_url)
+        yield build_celery_config()["broker_url"]
+
+
+def test_a_producer_publishes_after_a_failed_reconnection(broker_url):
     queue = Queue("reconnection")
-    with Connection(build_celery_config()["broker_url"]) as connection:
+    with Connection(broker_url) as connection:
         producer = Producer(connection)
         producer.publish("before", routing_key=queue.name, declare=[queue], retry=True)
         # kombu discards the channel like this before it tries to reconnect.

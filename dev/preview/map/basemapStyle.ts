@@ -69,6 +69,8 @@ export function buildBasemapStyle(colorScheme: ColorScheme): StyleSpecification 
 
   return {
     version: 8,
+    // A screenshot after a theme change would otherwise catch the colors halfway.
+    transition: { duration: 0 },
     sources: Object.fromEntries(
       Object.entries(SOURCE_DATA).map(([id, data]): [string, GeoJSONSourceSpecification] => [
         id,
